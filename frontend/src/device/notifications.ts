@@ -1,0 +1,119 @@
+import notifee, {
+  AlarmType,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  type Event,
+  EventType,
+  type Notification,
+  TriggerType,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { Channel, Notice, Notifications } from './notifications.types';
+
+/** Notifee throws on a time that is past when it gets to it. */
+const MIN_LEAD_MS = 2000;
+
+let listener: ((path: string) => void) | undefined;
+let unopenedPath: string | undefined;
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** A change takes many native calls, and two changes must not interleave theirs. */
+function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+  const result = lastChange.then(change, change);
+  lastChange = result;
+  return result;
+}
+
+function open(notification: Notification | undefined): void {
+  const path = notification?.data?.path;
+  if (typeof path !== 'string') return;
+  if (listener) listener(path);
+  else unopenedPath = path;
+}
+
+async function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) open(detail.notification);
+}
+
+function notificationOf(channel: Channel, { title, body, path }: Omit<Notice, 'at'>): Notification {
+  return {
+    title,
+    body,
+    data: { path },
+    // Without a press action, a tap on Android does nothing.
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+async function replace(channel: Channel, notices: Notice[]): Promise<void> {
+  const scheduled = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(scheduled.filter((id) => id.startsWith(channel.id)));
+  await notifee.createChannel({ ...channel, sound: 'default' });
+  for (const [index, notice] of notices.entries()) {
+    if (+notice.at < Date.now() + MIN_LEAD_MS) continue;
+    await notifee.createTriggerNotification(
+      { id: `${channel.id}-${index}`, ...notificationOf(channel, notice) },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: +notice.at,
+        // The default is an exact alarm, which Notifee drops silently without a special permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  }
+}
+
+async function startMicrophoneService(channel: Channel, notice: Omit<Notice, 'at'>): Promise<void> {
+  const notification = notificationOf(channel, notice);
+  await notifee.createChannel({ ...channel, importance: AndroidImportance.LOW });
+  await notifee.displayNotification({
+    ...notification,
+    id: channel.id,
+    android: {
+      ...notification.android,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
+      ongoing: true,
+      autoCancel: false,
+    },
+  });
+}
+
+// Android may start the app with no screen to deliver these, so index.js loads this module.
+notifee.onForegroundEvent(handleEvent);
+notifee.onBackgroundEvent(handleEvent);
+// The service lives until this promise settles or it is stopped, and we always stop it.
+notifee.registerForegroundService(() => new Promise(() => undefined));
+
+export const notifications: Notifications = {
+  available: true,
+
+  schedule: (channel, notices) => inTurn(() => replace(channel, notices)),
+
+  cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+
+  onOpen(next) {
+    listener = next;
+    if (unopenedPath) next(unopenedPath);
+    unopenedPath = undefined;
+    // iOS reports the tap that started the app as an ordinary event.
+    if (Platform.OS === 'android') {
+      void notifee.getInitialNotification().then((initial) => open(initial?.notification));
+    }
+    return () => {
+      listener = undefined;
+    };
+  },
+
+  async holdMicrophone(channel, notice) {
+    // On iOS the `audio` background mode does this.
+    if (Platform.OS !== 'android') return async () => undefined;
+    await startMicrophoneService(channel, notice);
+    return () => notifee.stopForegroundService();
+  },
+};
