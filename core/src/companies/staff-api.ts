@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { endpoint, type Wire } from '../api/endpoint';
+import { byId, email, id, instant, listOf } from '../api/fields';
+
+export const STAFF_ROLES = ['therapist', 'psychologist', 'editor', 'operator'] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
+const staffMember = z.object({
+  id,
+  email: z.string(),
+  role: z.enum(STAFF_ROLES),
+  firstName: z.string().nullable(),
+  status: z.enum(['active', 'invited', 'expired']),
+});
+export type StaffMember = Wire<typeof staffMember>;
+
+const failedMail = z.object({
+  id,
+  to: z.string(),
+  error: z.string(),
+  createdAt: instant,
+});
+
+export const staffApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/staff',
+    summary: 'Staff accounts and open staff invitations',
+    access: ['operator'],
+    reply: listOf(staffMember),
+  }),
+  invite: endpoint({
+    method: 'POST',
+    path: '/staff',
+    summary: 'Invite a member of staff, or send their invitation again',
+    access: ['operator'],
+    body: z.object({ email, role: z.enum(STAFF_ROLES) }),
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/staff/:id',
+    summary: 'Remove a member of staff, or revoke their invitation',
+    access: ['operator'],
+    params: byId,
+  }),
+  failedMail: endpoint({
+    method: 'GET',
+    path: '/mail/failed',
+    summary: 'The latest mail that could not be delivered',
+    access: ['operator'],
+    reply: listOf(failedMail),
+  }),
+};
