@@ -1,0 +1,84 @@
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import NativeVideo, {
+  type OnPlaybackStateChangedData,
+  type ReactVideoSource,
+  type VideoRef,
+  ViewType,
+} from 'react-native-video';
+import type { Recording, VideoProps } from './video.types';
+
+function sourceOf({ uri, startSec, title, artist, artworkUri }: Recording): ReactVideoSource {
+  return {
+    uri,
+    // Whole milliseconds, or none: Android reads an integer, and iOS never finishes a seek to where it is.
+    startPosition: Math.round(startSec * 1000) || undefined,
+    metadata: { title, artist, imageUri: artworkUri },
+  };
+}
+
+export function Video({ first, listener, ref }: VideoProps): ReactElement {
+  const player = useRef<VideoRef>(null);
+  const [source] = useState(() => sourceOf(first));
+  const seeking = useRef(false);
+  const wantsToPlay = useRef(true);
+
+  const setPlaying = (playing: boolean): void => {
+    wantsToPlay.current = playing;
+    if (playing) player.current?.resume();
+    else player.current?.pause();
+  };
+
+  useImperativeHandle(ref, () => ({
+    play: () => setPlaying(true),
+    pause: () => setPlaying(false),
+    seek(positionSec) {
+      seeking.current = true;
+      player.current?.seek(positionSec);
+    },
+    setVolume: (volume) => player.current?.setVolume(volume),
+    load(recording) {
+      // Android ignores a source equal to the failed one, so empty the player first.
+      if (Platform.OS === 'android') player.current?.setSource({ uri: '' });
+      player.current?.setSource(sourceOf(recording));
+    },
+    position: async () => (await player.current?.getCurrentPosition().catch(() => null)) ?? null,
+  }));
+
+  const onPlaybackStateChanged = ({ isPlaying, isSeeking }: OnPlaybackStateChangedData): void => {
+    // The iOS lock screen drives AVPlayer behind the library's back, and on return to the app the
+    // library applies its own stale pause flag. It also pauses for a moment during each seek.
+    const bySeek = isSeeking || seeking.current;
+    if (Platform.OS === 'ios' && !bySeek && isPlaying !== wantsToPlay.current)
+      setPlaying(isPlaying);
+    listener.onSpeed(isPlaying ? 1 : 0);
+  };
+
+  return (
+    <NativeVideo
+      ref={player}
+      source={source}
+      style={StyleSheet.absoluteFill}
+      resizeMode="contain"
+      // A SurfaceView ignores opacity and rounded corners.
+      viewType={ViewType.TEXTURE}
+      playInBackground
+      playWhenInactive
+      showNotificationControls
+      ignoreSilentSwitch="ignore"
+      preventsDisplaySleepDuringVideoPlayback={false}
+      progressUpdateInterval={250}
+      onProgress={({ currentTime }) => listener.onPosition(currentTime)}
+      onSeek={() => (seeking.current = false)}
+      onPlaybackStateChanged={onPlaybackStateChanged}
+      onBuffer={({ isBuffering }) => listener.onBuffering(isBuffering)}
+      // Neither platform's library pauses by itself when headphones are pulled out.
+      onAudioBecomingNoisy={() => setPlaying(false)}
+      onEnd={() => {
+        setPlaying(false);
+        listener.onEnd();
+      }}
+      onError={listener.onError}
+    />
+  );
+}
