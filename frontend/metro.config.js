@@ -1,11 +1,16 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
 const workspace = path.resolve(__dirname, '..');
 
-/** @type {import('@react-native/metro-config').MetroConfig} */
-const config = {
+const config = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.join(workspace, 'core'), path.join(workspace, 'node_modules')],
-};
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Stamps the bundle so that a crash finds its source map, and leaves Sentry's browser parts out.
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+  optionsFile: false,
+});
