@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../api/endpoint';
-import { email, instant, timeOfDay, zoneName } from '../api/fields';
+import { byId, email, instant, timeOfDay, zoneName } from '../api/fields';
 import { typedCode } from './invitation-code';
 import { firstName, GOALS, newPassword, password, ROLES, user } from './user';
 
@@ -49,6 +49,7 @@ export const meApi = {
     path: '/me/private-email',
     summary: 'Mail a verification link to a private address',
     access: ['member'],
+    care: true,
     body: z.object({ email, password }),
     reply: user,
   }),
@@ -82,5 +83,12 @@ export const meApi = {
     access: ['member'],
     care: true,
     reply: z.object({ url: z.string(), expiresAt: instant }),
+  }),
+  exportFile: endpoint({
+    method: 'GET',
+    path: '/exports/:id',
+    summary: 'Download the data of the sign-in that asked for the link',
+    access: 'signed-link',
+    params: byId,
   }),
 };

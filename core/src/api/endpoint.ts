@@ -10,7 +10,8 @@ export interface Endpoint {
   /** Under `/api`, with `:name` for each of `params`. */
   path: `/${string}`;
   summary: string;
-  access: 'open' | readonly [Role, ...Role[]];
+  /** A `signed-link` route is opened through a URL that the server made, and takes no token. */
+  access: 'open' | 'signed-link' | readonly [Role, ...Role[]];
   /** Reads or changes a member's care, so it is refused (403 `care_sealed`) while that is sealed. */
   care?: true;
   params?: z.ZodObject;
