@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App';
+// Android can start the app with no screen to hand it a notification event.
+import './src/device/notifications';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,96 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../hooks/useOnline';
+import { layout, makeStyles, space } from '../theme';
+import { Header, type HeaderProps } from './Header';
+import { Notice } from './Notice';
+
+interface Props extends HeaderProps {
+  /** Stays at the bottom, above the keyboard: the main action, or a composer. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls itself. It then gets no padding either. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** Replaces the usual line shown while offline; null shows none. */
+  offlineNotice?: string | null;
+}
+
+/** The page: safe areas, header, scrolling, keyboard and the greatest width. */
+export function Screen({
+  footer,
+  scroll = true,
+  onRefresh,
+  offlineNotice,
+  children,
+  ...header
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const online = useOnline();
+  const insets = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const [refreshing, setRefreshing] = useState(false);
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: inTabs ? 0 : insets.bottom,
+  };
+
+  function refresh() {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  }
+
+  return (
+    <View role="main" style={[styles.page, safeArea]}>
+      {/* Android draws edge to edge, so it needs the padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.column}>
+          <Header {...header} />
+          {!online && offlineNotice !== null && (
+            <View role="status" style={styles.offline}>
+              <Notice
+                tone="secondary"
+                icon="cloud-off-outline"
+                message={offlineNotice ?? t('offlineNotice')}
+              />
+            </View>
+          )}
+        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+            refreshControl={
+              onRefresh && <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: layout.maxWidth, alignSelf: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+  offline: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

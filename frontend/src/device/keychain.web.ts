@@ -1,0 +1,11 @@
+import type { Keychain } from './keychain.types';
+
+const KEY = 'respite.tokens';
+
+/** Read afresh each time, since another tab may have renewed the tokens. */
+export const keychain: Keychain = {
+  load: async () => JSON.parse(localStorage.getItem(KEY) ?? 'null'),
+  save: async ({ accessToken, refreshToken }) =>
+    localStorage.setItem(KEY, JSON.stringify({ accessToken, refreshToken })),
+  clear: async () => localStorage.removeItem(KEY),
+};

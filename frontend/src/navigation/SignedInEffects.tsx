@@ -1,0 +1,32 @@
+import { useEffect, type ReactNode } from 'react';
+import { BookingEffects } from '../components/booking/BookingEffects';
+import { CallEffects } from '../components/call/CallEffects';
+import { HealthSyncEffects } from '../components/challenge/HealthSyncEffects';
+import { ChatEffects } from '../components/chat/ChatEffects';
+import { PlayerHost } from '../components/player/PlayerHost';
+import { ReminderEffects } from '../components/reminder/ReminderEffects';
+import { keepConnected } from '../services/socket';
+import type { Audience } from './types';
+
+/** What runs for as long as someone is in the app, whichever screen is showing. */
+export function SignedInEffects({ audience }: { audience: Audience }): ReactNode {
+  useEffect(keepConnected, []);
+  return (
+    <>
+      {audience !== 'psychologist' && <ChatEffects />}
+      {audience !== 'therapist' && (
+        <>
+          <BookingEffects />
+          <CallEffects />
+        </>
+      )}
+      {audience === 'member' && (
+        <>
+          <ReminderEffects />
+          <HealthSyncEffects />
+          <PlayerHost />
+        </>
+      )}
+    </>
+  );
+}

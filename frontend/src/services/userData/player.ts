@@ -1,0 +1,3 @@
+import type { UserData } from './types';
+
+export const playerData: UserData = {};

@@ -1,0 +1,40 @@
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
+import { useAppSelector } from '../store';
+import { radius, ThemeContext, themes } from '.';
+
+/** Shows its children in one scheme, whatever the preference: a call, or a class at night. */
+export function ThemeScope({
+  scheme,
+  children,
+}: PropsWithChildren<{ scheme: keyof typeof themes }>): ReactNode {
+  const theme = themes[scheme];
+  const paper = useMemo(() => {
+    const base = theme.dark ? MD3DarkTheme : MD3LightTheme;
+    const { brand, onBrand, card, page, text, secondary, error, outline } = theme.colors;
+    const colors = {
+      ...base.colors,
+      primary: brand,
+      onPrimary: onBrand,
+      surface: card,
+      background: page,
+      onSurface: text,
+      onSurfaceVariant: secondary,
+      error,
+      outline,
+    };
+    return { ...base, roundness: radius.field, colors };
+  }, [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperTheme theme={paper}>{children}</PaperTheme>
+    </ThemeContext>
+  );
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const preference = useAppSelector((state) => state.preferences.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeScope scheme={preference === 'system' ? system : preference}>{children}</ThemeScope>;
+}
