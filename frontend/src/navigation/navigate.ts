@@ -16,12 +16,15 @@ type Target<Name extends RouteName> = undefined extends Params[Name]
   : [name: Name, params: Params[Name]];
 
 function tabsAreShowing(): boolean {
-  const { routes: stack, index } = navigationRef.getRootState();
-  return stack[index]?.name === 'Tabs';
+  return navigationRef.getRootState()?.routes.at(-1)?.name === 'Tabs';
 }
 
 /** Opens any screen from anywhere, inside a component or not. */
 export function navigate<Name extends RouteName>(...[name, params]: Target<Name>): void {
+  open(name, params);
+}
+
+function open(name: RouteName, params: object | undefined): void {
   if (!navigationRef.isReady()) return;
   const tab = tabFor(audienceOf(store.getState()), routes[name].tab);
   if (!tab || (tab !== name && tabsAreShowing())) {
@@ -34,14 +37,13 @@ export function navigate<Name extends RouteName>(...[name, params]: Target<Name>
 }
 
 /** Like `navigate`, but Back does not return to the present screen. */
-export function replace<Name extends RouteName>(...target: Target<Name>): void {
-  const [name, params] = target;
+export function replace<Name extends RouteName>(...[name, params]: Target<Name>): void {
   const { tab } = routes[name];
   if (tab !== name && Boolean(tab) === tabsAreShowing()) {
     return navigationRef.dispatch(StackActions.replace(name, params));
   }
   goBack();
-  navigate(...target);
+  open(name, params);
 }
 
 export function goBack(): void {
