@@ -1,1 +1,33 @@
-export const progress = {} as const;
+export const progress = {
+  streak: {
+    days_one: 'day in a row',
+    days_other: 'days in a row',
+    best: 'Best',
+    summary_one: 'Current streak: {{count}} day. Best streak: {{best}}.',
+    summary_other: 'Current streak: {{count}} days. Best streak: {{best}}.',
+    first: 'Finish any class today to start your streak.',
+    again: 'Every day is a fresh start. A few minutes count.',
+    continue: 'One class today keeps it going.',
+    done: 'You made time for yourself today.',
+    three: 'A rhythm is forming. Nicely done.',
+    week: 'A week and more of showing up for yourself.',
+    month: 'A whole month. This is part of your day now.',
+  },
+  week: 'This week',
+  practised: '{{day}}, practised',
+  today: 'Today, {{day}}',
+  calendar: {
+    previous: 'Previous month',
+    next: 'Next month',
+    empty: 'Your calendar fills as you practise.',
+    days_zero: 'No classes this month',
+    days_one: '{{count}} day of practice',
+    days_other: '{{count}} days of practice',
+    completion: '{{time}} · {{count}} min',
+  },
+  reminder: {
+    channel: 'Daily reminder',
+    title: 'A moment for you',
+    body: 'Today’s class is ready when you are.',
+  },
+} as const;

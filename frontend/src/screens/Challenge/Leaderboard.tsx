@@ -1,0 +1,54 @@
+import type { ChallengeDetail } from '@respite/core/challenges/api';
+import { MIN_GROUP_SIZE } from '@respite/core/challenges/rules';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { space } from '../../theme';
+import { TeamRow } from './TeamRow';
+
+const FIRST_ROWS = 10;
+
+export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): ReactNode {
+  const { t } = useTranslation('challenges');
+  const [showingAll, setShowingAll] = useState(false);
+  const { leaderboard, metric, myTeam } = challenge;
+  if (leaderboard.length === 0) return null;
+
+  const rows = leaderboard.filter(
+    ({ teamId }, index) => showingAll || index < FIRST_ROWS || teamId === myTeam?.id,
+  );
+  const scores = leaderboard.map(({ score }) => score);
+  return (
+    <Section title={t('leaderboard.title')}>
+      <Card style={{ padding: space.sm }}>
+        <Column role="list" gap="none">
+          {rows.map((standing) => (
+            <TeamRow
+              key={standing.teamId}
+              standing={standing}
+              metric={metric}
+              // Equal scores share a place.
+              place={scores.indexOf(standing.score) + 1}
+              own={standing.teamId === myTeam?.id}
+            />
+          ))}
+        </Column>
+        {rows.length < leaderboard.length && (
+          <Button
+            variant="text"
+            label={t('leaderboard.showAll', { teams: leaderboard.length })}
+            onPress={() => setShowingAll(true)}
+          />
+        )}
+      </Card>
+      <Text variant="caption" color="secondary">
+        {t('leaderboard.hint')}{' '}
+        {scores.includes(null) && t('leaderboard.hiddenHint', { minimum: MIN_GROUP_SIZE })}
+      </Text>
+    </Section>
+  );
+}
