@@ -42,7 +42,7 @@ for (const platform of PLATFORMS) {
         'bundle',
         ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
       );
-      modules = JSON.parse(read(`${script}.map`)).sources;
+      modules = JSON.parse(read(`${script}.map`)).sections.flatMap(({ map }) => map.sources);
       ours = modules.filter((path) => /\.tsx?$/.test(path) && !path.includes('/node_modules/'));
     });
 
