@@ -43,7 +43,7 @@ body {
   content: attr(data-glyph);
 }
 /* A field shows its focus with its own border. */
-input,
+input[dir],
 textarea {
   outline: none;
 }

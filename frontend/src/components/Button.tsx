@@ -11,6 +11,7 @@ const INK = {
   danger: 'onBrand',
   outline: 'brand',
   text: 'brand',
+  quiet: 'secondary',
   dangerText: 'error',
 } as const;
 
@@ -38,7 +39,7 @@ export function Button({
   const styles = useStyles();
   const { disabled } = touchable;
   const ink = disabled ? 'secondary' : INK[variant];
-  const bare = variant === 'text' || variant === 'dangerText';
+  const bare = variant === 'text' || variant === 'quiet' || variant === 'dangerText';
   const corners = { borderRadius: compact ? radius.round : radius.button };
   return (
     <Touchable

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
+export interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
@@ -15,7 +15,7 @@ interface Props {
   role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Props): ReactNode {
+export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: ChipProps): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'onBrand' : 'text';
   function choose() {

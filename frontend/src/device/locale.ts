@@ -7,3 +7,9 @@ export { getCountry as deviceCountry, getTimeZone as deviceZone } from 'react-na
 export function formatTime(moment: Date | string | number): string {
   return format(moment, uses24HourClock() ? 'HH:mm' : 'h:mm a');
 }
+
+/** A moment that reads `HH:mm` on the device's clock, on a day when no clocks change. */
+export function momentOfTime(time: string): Date {
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(2001, 0, 1, hours, minutes);
+}

@@ -2,7 +2,7 @@ import { ApiError } from '@respite/core/api/error';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { messageOf } from '../services/errors';
 
-interface Submission {
+export interface Submission {
   submit: () => void;
   busy: boolean;
   /** A failure that belongs to no one field. */

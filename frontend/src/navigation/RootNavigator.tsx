@@ -3,10 +3,11 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useUserSync } from '../services/account';
 import { useAppSelector } from '../store';
 import { useTheme } from '../theme';
 import { audienceOf } from './audience';
-import { linkingFor, takeAwaitedState } from './linking';
+import { linksFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigate';
 import { FIRST_SCREEN, routes, routesFor, TABS } from './routes';
@@ -17,9 +18,9 @@ import type { Audience } from './types';
 function AudienceNavigator({ audience }: { audience: Audience }): ReactNode {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
-  const [linking] = useState(() => linkingFor(audience));
-  const [initialState] = useState(() => takeAwaitedState(audience));
+  const [{ linking, initialState, onReady }] = useState(() => linksFor(audience));
   const [ready, setReady] = useState(false);
+  useUserSync(audience !== 'visitor' && audience !== 'outsider');
   const theme = useMemo(() => {
     const { brand: primary, page: background, card, text, border, error: notification } = colors;
     return {
@@ -40,7 +41,10 @@ function AudienceNavigator({ audience }: { audience: Audience }): ReactNode {
       theme={theme}
       linking={linking}
       initialState={initialState}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        onReady();
+        setReady(true);
+      }}
       // A browser's history would otherwise record visits to a therapist by name.
       documentTitle={{ formatter: () => t('appName') }}
     >

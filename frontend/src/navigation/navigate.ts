@@ -11,6 +11,11 @@ import { routes, type Params, type RouteName } from './routes';
 
 export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
+export interface Destination {
+  name: RouteName;
+  params?: object;
+}
+
 type Target<Name extends RouteName> = undefined extends Params[Name]
   ? [name: Name, params?: Params[Name]]
   : [name: Name, params: Params[Name]];
@@ -21,10 +26,10 @@ function tabsAreShowing(): boolean {
 
 /** Opens any screen from anywhere, inside a component or not. */
 export function navigate<Name extends RouteName>(...[name, params]: Target<Name>): void {
-  open(name, params);
+  open({ name, params });
 }
 
-function open(name: RouteName, params: object | undefined): void {
+export function open({ name, params }: Destination): void {
   if (!navigationRef.isReady()) return;
   const tab = tabFor(audienceOf(store.getState()), routes[name].tab);
   if (!tab || (tab !== name && tabsAreShowing())) {
@@ -43,7 +48,7 @@ export function replace<Name extends RouteName>(...[name, params]: Target<Name>)
     return navigationRef.dispatch(StackActions.replace(name, params));
   }
   goBack();
-  open(name, params);
+  open({ name, params });
 }
 
 export function goBack(): void {

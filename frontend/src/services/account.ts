@@ -2,12 +2,17 @@ import { authApi, type SignedIn } from '@respite/core/accounts/auth-api';
 import { meApi } from '@respite/core/accounts/me-api';
 import type { User } from '@respite/core/accounts/user';
 import type { Wire } from '@respite/core/api/endpoint';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { keychain } from '../device/keychain';
+import { deviceZone } from '../device/locale';
 import { persistor, store, useAppSelector } from '../store';
 import { signedIn, userChanged } from '../store/account';
 import { api } from './api';
+import { queryClient } from './queryClient';
 import { wipeUserData } from './userData';
+
+const queryKey = ['me'];
+const SIGN_OUT_WAIT_MS = 3000;
 
 /** For screens that only a signed-in person reaches. Saved on the device, so it works offline. */
 export function useUser(): User {
@@ -17,32 +22,57 @@ export function useUser(): User {
 }
 
 export function rememberUser(user: User): void {
+  // A read that is still on its way would put the old values back.
+  void queryClient.cancelQueries({ queryKey });
   store.dispatch(userChanged(user));
 }
 
-type UserChanges = Wire<typeof meApi.update.body>;
+/** At each start, return and reconnection: learns of changes, and reports the device's zone. */
+export function useUserSync(enabled: boolean): void {
+  async function queryFn({ signal }: { signal: AbortSignal }) {
+    const timezone = deviceZone();
+    const known = await api.call(meApi.get, { signal });
+    store.dispatch(userChanged(known));
+    if (known.timezone !== timezone)
+      store.dispatch(userChanged(await api.call(meApi.update, { body: { timezone }, signal })));
+    return null;
+  }
+  useQuery({ queryKey, queryFn, enabled, staleTime: 0 });
+}
 
-export function useUpdateUser(): UseMutationResult<User, Error, UserChanges> {
-  return useMutation({
-    mutationFn: (body: UserChanges) => api.call(meApi.update, { body }),
-    onSuccess: rememberUser,
-  });
+export function refreshUser(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey });
+}
+
+export type UserChanges = Wire<typeof meApi.update.body>;
+
+export async function updateUser(body: UserChanges): Promise<void> {
+  rememberUser(await api.call(meApi.update, { body }));
+}
+
+export function useUpdateUser(): UseMutationResult<void, Error, UserChanges> {
+  return useMutation({ mutationFn: updateUser });
 }
 
 export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void> {
-  if (store.getState().account.user?.id !== user.id) await wipeUserData();
+  const { account } = store.getState();
+  if (account.user && account.user.id !== user.id) await wipeUserData();
+  // Whoever reset the password may not be the person whose appointments are still cached.
+  if (user.careSealed) queryClient.removeQueries();
   await keychain.save(tokens);
   store.dispatch(signedIn(user));
   await persistor.flush();
 }
 
-export async function forgetAccount(): Promise<void> {
+/** Ends the sign-in on the server with `end` and, if that works, removes all trace of it here. */
+export async function leaveAccount(end: () => Promise<unknown>): Promise<void> {
+  await end();
   await wipeUserData();
   await keychain.clear();
 }
 
 /** Works offline too: without its tokens, this device's sign-in is of no use to anyone. */
-export async function signOut(): Promise<void> {
-  await api.call(authApi.logout, { body: {}, signal: AbortSignal.timeout(3000) }).catch(() => {});
-  await forgetAccount();
+export function signOut(): Promise<void> {
+  const signal = AbortSignal.timeout(SIGN_OUT_WAIT_MS);
+  return leaveAccount(() => api.call(authApi.logout, { body: {}, signal }).catch(() => {}));
 }

@@ -1,35 +1,60 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { authApi } from '@respite/core/accounts/auth-api';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { asAccountEmail, asPassword } from '../../components/account/fields';
+import { StepCard } from '../../components/account/StepCard';
+import { SubmitButton } from '../../components/account/SubmitButton';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useSubmit } from '../../hooks/useSubmit';
+import { goBack } from '../../navigation/navigate';
 import { enterAccount } from '../../services/account';
 import { api } from '../../services/api';
+import { useAppSelector } from '../../store';
+import { ForgotPassword } from './ForgotPassword';
 
 export default function SignIn(): ReactNode {
+  const { t } = useTranslation('joining');
+  const returning = useAppSelector((state) => state.account.user);
+  const [forgot, setForgot] = useState(false);
   const form = useForm({
     resolver: zodResolver(authApi.login.body),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: returning?.email ?? '', password: '' },
   });
-  const { submit, busy, failure } = useSubmit(form, async (body) =>
+  const submission = useSubmit(form, async (body) =>
     enterAccount(await api.call(authApi.login, { body })),
   );
+
+  if (forgot)
+    return <ForgotPassword email={form.getValues('email')} onBack={() => setForgot(false)} />;
   return (
-    <Screen title="Sign in">
-      <TextField control={form.control} name="email" label="E-mail" />
+    <StepCard
+      icon="weather-sunset"
+      title={t('signIn.title')}
+      message={t(returning ? 'signIn.expired' : 'signIn.message')}
+      onBack={goBack}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('workEmail')}
+        {...asAccountEmail}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
       <TextField
         control={form.control}
         name="password"
-        label="Password"
-        secureTextEntry
-        onSubmitEditing={submit}
+        label={t('password')}
+        {...asPassword}
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
       />
-      {failure && <Notice tone="error" message={failure} />}
-      <Button label="Sign in" busy={busy} onPress={submit} />
-    </Screen>
+      <SubmitButton label={t('signIn.action')} {...submission} />
+      <Button variant="text" label={t('signIn.forgot')} onPress={() => setForgot(true)} />
+    </StepCard>
   );
 }

@@ -1,0 +1,111 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../../device/Gradient';
+import { layout, makeStyles, radius, space, useTheme, type Tone } from '../../theme';
+import { IconButton } from '../Button';
+import { IconTile, type IconName } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { StepDots, type Steps } from './StepDots';
+
+interface Props {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  steps?: Steps;
+  onBack?: () => void;
+}
+
+/** One question, in a card on the gradient: the page for everything that comes before the tabs. */
+export function StepCard({
+  title,
+  message,
+  icon,
+  tone,
+  steps,
+  onBack,
+  children,
+}: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
+  const { gradients } = useTheme();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Gradient colors={gradients.backdrop} role="main" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
+        <Row gap="none" style={styles.bar}>
+          <View style={styles.side}>
+            {onBack && (
+              <IconButton
+                icon="arrow-left"
+                label={t('back')}
+                color="white"
+                onPress={() => onBack()}
+              />
+            )}
+          </View>
+          {steps && <StepDots {...steps} />}
+          <View style={styles.side} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.page, { paddingBottom: bottom + space.xxxl }]}
+        >
+          <Column gap="lg" style={styles.card}>
+            <Column gap="sm" align="center" style={styles.question}>
+              {icon && <IconTile name={icon} tone={tone} size={64} round />}
+              <Text
+                variant="h2"
+                heading={1}
+                center
+                aria-live="polite"
+                style={icon && styles.underIcon}
+              >
+                {title}
+              </Text>
+              {message ? (
+                <Text color="secondary" center>
+                  {message}
+                </Text>
+              ) : null}
+            </Column>
+            {children}
+          </Column>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Gradient>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  fill: { flex: 1 },
+  bar: {
+    height: 56,
+    width: '100%',
+    maxWidth: layout.formWidth + space.xxxl,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+  },
+  side: { flex: 1 },
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
+  card: {
+    width: '100%',
+    maxWidth: layout.formWidth,
+    paddingHorizontal: space.xl,
+    paddingTop: 28,
+    paddingBottom: space.xl,
+    borderRadius: radius.step,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  question: { marginBottom: space.xs },
+  underIcon: { marginTop: space.sm },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { navigate } from '../../navigation/navigate';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { recoveryCodeSaved } from '../../store/account';
+import { makeStyles, radius, space } from '../../theme';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+export function RecoveryCodeCard(): ReactNode {
+  const { t } = useTranslation('account', { keyPrefix: 'recovery' });
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const code = useAppSelector(
+    ({ account }) => !account.user?.privateEmail && account.unsavedRecoveryCode,
+  );
+  if (!code) return null;
+  return (
+    <Card tone="brand">
+      <Column gap="xs">
+        <Text variant="h4" heading={2}>
+          {t('cardTitle')}
+        </Text>
+        <Text variant="small" color="secondary">
+          {t('message')}
+        </Text>
+      </Column>
+      <Text variant="h3" center selectable style={styles.code}>
+        {code}
+      </Text>
+      <Row wrap gap="none" justify="space-between">
+        <Button
+          compact
+          variant="outline"
+          label={t('saved')}
+          onPress={() => dispatch(recoveryCodeSaved())}
+        />
+        <Button
+          variant="text"
+          label={t('addAddress')}
+          onPress={() => navigate('PrivateAddress')}
+          style={styles.link}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  code: {
+    padding: space.md,
+    letterSpacing: 1.5,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  link: { paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,3 @@
+import type { openPhoneApp as phone } from './phoneApp';
+
+export const openPhoneApp: typeof phone = (path) => window.location.assign(`respite://${path}`);

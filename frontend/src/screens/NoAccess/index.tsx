@@ -1,0 +1,68 @@
+import { COMPANY_UNAVAILABLE } from '@respite/core/accounts/auth-api';
+import { meApi } from '@respite/core/accounts/me-api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { StepCard } from '../../components/account/StepCard';
+import { useSignOut } from '../../components/account/useSignOut';
+import { Button } from '../../components/Button';
+import { EmergencyLink } from '../../components/emergency/EmergencyLink';
+import { serverUrl } from '../../device/config';
+import { api } from '../../services/api';
+import { store, useAppSelector } from '../../store';
+import { signedIn, signInOffered } from '../../store/account';
+
+/** For a suspended company, a removed account, and the roles that work in the console. */
+export default function NoAccess(): ReactNode {
+  const { t } = useTranslation(['account', 'common']);
+  const standing = useAppSelector((state) => state.account.standing);
+  const signOut = useSignOut('here');
+  const retry = useMutation({
+    mutationFn: () => api.call(meApi.get),
+    onSuccess: (user) => store.dispatch(signedIn(user)),
+  });
+  const leave = <Button variant="text" label={t('signOut.here.title')} onPress={signOut} />;
+
+  if (standing === 'suspended') {
+    return (
+      <StepCard
+        icon="pause"
+        tone="warning"
+        title={COMPANY_UNAVAILABLE}
+        message={t('noAccess.suspended')}
+      >
+        <Button label={t('common:retry')} busy={retry.isPending} onPress={() => retry.mutate()} />
+        {leave}
+        <EmergencyLink />
+      </StepCard>
+    );
+  }
+  if (standing === 'removed') {
+    return (
+      <StepCard
+        icon="door-closed"
+        tone="warning"
+        title={t('noAccess.removedTitle')}
+        message={t('noAccess.removed')}
+      >
+        <Button label={t('noAccess.signInAgain')} onPress={() => store.dispatch(signInOffered())} />
+        {leave}
+        <EmergencyLink />
+      </StepCard>
+    );
+  }
+  return (
+    <StepCard
+      icon="monitor-dashboard"
+      title={t('noAccess.consoleTitle')}
+      message={t('noAccess.console')}
+    >
+      <Button
+        label={t('noAccess.openConsole')}
+        onPress={() => Linking.openURL(`${serverUrl}/console`)}
+      />
+      {leave}
+    </StepCard>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useUser } from '../../services/account';
+import { space } from '../../theme';
+
+export function IdentityCard(): ReactNode {
+  const { t } = useTranslation('account');
+  const { firstName, email, role, companyName } = useUser();
+  const isPractitioner = role === 'therapist' || role === 'psychologist';
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={firstName} size={68} />
+        <Column gap="none" grow>
+          <Text variant="h2" numberOfLines={2}>
+            {firstName}
+          </Text>
+          <Text
+            variant="small"
+            color="secondary"
+            numberOfLines={1}
+            style={{ marginBottom: space.sm }}
+          >
+            {email}
+          </Text>
+          {isPractitioner && <Pill icon="hand-heart-outline" label={t(`profile.${role}`)} />}
+          {companyName && <Pill icon="domain" label={companyName} />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

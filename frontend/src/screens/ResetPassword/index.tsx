@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { authApi } from '@respite/core/accounts/auth-api';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { asNewPassword } from '../../components/account/fields';
+import { PasswordStrength } from '../../components/account/PasswordStrength';
+import { StepCard } from '../../components/account/StepCard';
+import { SubmitButton } from '../../components/account/SubmitButton';
+import { TextField } from '../../components/TextField';
+import { toast } from '../../components/toast';
+import { useSubmit } from '../../hooks/useSubmit';
+import { goBack, replace, useParams } from '../../navigation/navigate';
+import { refreshUser } from '../../services/account';
+import { api } from '../../services/api';
+import { store } from '../../store';
+
+const schema = authApi.confirmReset.body.pick({ password: true });
+
+export default function ResetPassword(): ReactNode {
+  const { t } = useTranslation('joining');
+  const { token } = useParams<'ResetPassword'>();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '' } });
+  const submission = useSubmit(form, async ({ password }) => {
+    await api.call(authApi.confirmReset, { body: { token, password } });
+    toast.success(t('reset.done'));
+    if (store.getState().account.standing !== 'signedIn') return replace('SignIn');
+    // If the link was for the account that is signed in here, this finds that sign-in ended.
+    goBack();
+    await refreshUser();
+  });
+  return (
+    <StepCard
+      icon="lock-reset"
+      title={t('reset.title')}
+      message={t('reset.message')}
+      onBack={goBack}
+    >
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('newPassword')}
+        {...asNewPassword}
+        autoFocus
+        onSubmitEditing={submission.submit}
+      />
+      <PasswordStrength password={form.watch('password')} />
+      <SubmitButton label={t('reset.action')} {...submission} />
+    </StepCard>
+  );
+}

@@ -1,0 +1,22 @@
+import { meApi } from '@respite/core/accounts/me-api';
+import type { User } from '@respite/core/accounts/user';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { store } from '../store';
+import { recoveryCodeIssued } from '../store/account';
+import { rememberUser } from './account';
+import { api } from './api';
+import { queryClient } from './queryClient';
+
+/** The code is shown only once, so it stays on the device until the member has saved it. */
+export function useCreateRecoveryCode(): UseMutationResult<{ code: string }, Error, void> {
+  return useMutation({
+    mutationFn: () => api.call(meApi.createRecoveryCode),
+    onSuccess: ({ code }) => store.dispatch(recoveryCodeIssued(code)),
+  });
+}
+
+export function careReopened(user: User): void {
+  rememberUser(user);
+  // Whatever was asked for while care was sealed was refused.
+  void queryClient.invalidateQueries();
+}
