@@ -1,6 +1,6 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useAppSelector } from '../store';
 import { radius, ThemeContext, themes } from '.';
 
@@ -11,10 +11,9 @@ export function ThemeScope({
 }: PropsWithChildren<{ scheme: keyof typeof themes }>): ReactNode {
   const theme = themes[scheme];
   const paper = useMemo(() => {
-    const base = theme.dark ? MD3DarkTheme : MD3LightTheme;
     const { brand, onBrand, card, page, text, secondary, error, outline } = theme.colors;
     const colors = {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: brand,
       onPrimary: onBrand,
       surface: card,
@@ -24,7 +23,7 @@ export function ThemeScope({
       error,
       outline,
     };
-    return { ...base, roundness: radius.field, colors };
+    return { ...DefaultTheme, dark: theme.dark, roundness: radius.field, colors };
   }, [theme]);
   return (
     <ThemeContext value={theme}>
