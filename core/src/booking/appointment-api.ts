@@ -116,4 +116,11 @@ export const appointmentApi = {
     params: byId,
     reply: z.object({ url: z.string(), expiresAt: instant }),
   }),
+  calendarFile: endpoint({
+    method: 'GET',
+    path: '/appointments/:id/appointment.ics',
+    summary: 'The appointment as a calendar file',
+    access: 'signed-link',
+    params: byId,
+  }),
 };

@@ -1,7 +1,14 @@
-/** Each event only says what to fetch again, so none can tell a listener who booked. */
-export interface BookingServerEvents {
-  /** To the appointment's two people. */
-  'appointment:changed': { id: string };
-  /** To every member. */
-  'slots:changed': { psychologistIds: string[] };
-}
+import * as z from 'zod';
+import { byId, id } from '../api/fields';
+import { socketEvent } from '../api/socket';
+
+// Each event only says what to fetch again, so none can tell a listener who booked.
+
+/** To the appointment's two people. */
+export const appointmentChanged = socketEvent('appointment:changed', byId);
+
+/** To every member, and to those psychologists. */
+export const slotsChanged = socketEvent(
+  'slots:changed',
+  z.object({ psychologistIds: z.array(id) }),
+);

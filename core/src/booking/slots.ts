@@ -43,15 +43,19 @@ export function freeSlots(
   return slots;
 }
 
+/** Whether any part of an appointment at `start` lies in the span. */
+export function overlaps([from, to]: Span, start: number): boolean {
+  return from < start + DURATION && start < to;
+}
+
 /** Whether a whole appointment at `start` lies inside the windows and clear of the time off. */
 export function isWorking(
   windows: readonly Span[],
   timeOff: readonly Span[],
   start: number,
 ): boolean {
-  const end = start + DURATION;
   return (
-    mergeSpans(windows).some(([from, to]) => from <= start && end <= to) &&
-    !timeOff.some(([from, to]) => from < end && start < to)
+    mergeSpans(windows).some(([from, to]) => from <= start && start + DURATION <= to) &&
+    !timeOff.some((span) => overlaps(span, start))
   );
 }

@@ -6,7 +6,11 @@ export type Status = (typeof STATUSES)[number];
 export const CANCELLERS = ['member', 'practitioner'] as const;
 
 /** Why the service cancelled, when neither person asked for it. */
-export const CANCEL_REASONS = ['psychologist_absent', 'psychologist_left', 'suspended'] as const;
+export const CANCEL_REASONS = [
+  'psychologist_absent',
+  'psychologist_left',
+  'access_paused',
+] as const;
 
 export type Outcome =
   | { status: 'completed' | 'no_show' }

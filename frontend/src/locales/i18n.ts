@@ -10,6 +10,7 @@ import { common } from './en/common';
 import { emergency } from './en/emergency';
 import { joining } from './en/joining';
 import { player } from './en/player';
+import { practice } from './en/practice';
 import { progress } from './en/progress';
 
 const en = {
@@ -23,6 +24,7 @@ const en = {
   emergency,
   joining,
   player,
+  practice,
   progress,
 };
 

@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { createMigrate, persistReducer, persistStore, type MigrationManifest } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import { accountSlice, userDataWiped } from './account';
-import { bookingSlice } from './booking';
 import { callSlice } from './call';
 import { catalogSlice } from './catalog';
 import { chatSlice } from './chat';
@@ -14,7 +13,6 @@ import { storage } from './storage';
 const slices = combineSlices(
   accountSlice,
   preferencesSlice,
-  bookingSlice,
   callSlice,
   catalogSlice,
   chatSlice,

@@ -1,0 +1,100 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { haptics } from '../../device/haptics';
+import { layout, makeStyles, radius, space } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { fullDay } from './wording';
+
+const WIDE_DAY = 54;
+const GAP = 6;
+
+interface Props {
+  days: { day: Date; count: number }[];
+  /** Words for a day's count, for screen readers. */
+  describe: (count: number) => string;
+  selected: Date;
+  today: number;
+  onSelect: (day: Date) => void;
+}
+
+/** A week fills the width. More days scroll. */
+export function DayStrip({ days, describe, selected, today, onSelect }: Props): ReactNode {
+  const { t } = useTranslation('booking');
+  const styles = useStyles();
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrolls = days.length > 7;
+  const position = days.findIndex(({ day }) => isSameDay(day, selected));
+  useEffect(() => {
+    if (scrolls) strip.current?.scrollTo({ x: Math.max(0, position - 2) * (WIDE_DAY + GAP) });
+  }, [position, scrolls]);
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('day')}
+      style={styles.strip}
+      contentContainerStyle={styles.days}
+    >
+      {days.map(({ day, count }, index) => {
+        const chosen = index === position;
+        const ink = chosen ? 'onBrand' : count > 0 ? 'text' : 'secondary';
+        return (
+          <Touchable
+            key={+day}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={`${fullDay(day)}, ${describe(count)}`}
+            onPress={() => {
+              haptics.tap();
+              onSelect(day);
+            }}
+            style={[
+              styles.day,
+              scrolls && styles.wide,
+              count > 0 && styles.filled,
+              isSameDay(day, today) && styles.today,
+              chosen && styles.chosen,
+            ]}
+          >
+            <Text variant="micro" color={chosen ? 'onBrand' : 'secondary'}>
+              {format(day, 'EEE')}
+            </Text>
+            <Text variant="h3" color={ink}>
+              {format(day, 'd')}
+            </Text>
+            <View style={[styles.dot, count > 0 && (chosen ? styles.dotOnBrand : styles.dotOn)]} />
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  days: { flexGrow: 1, gap: GAP, paddingHorizontal: space.lg },
+  day: {
+    flexGrow: 1,
+    minWidth: layout.touch,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.page,
+  },
+  wide: { minWidth: WIDE_DAY },
+  filled: { backgroundColor: colors.card, borderColor: colors.border },
+  today: { borderColor: colors.brand },
+  chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
+  dotOn: { backgroundColor: colors.brand },
+  dotOnBrand: { backgroundColor: colors.onBrand },
+}));
