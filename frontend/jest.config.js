@@ -1,3 +1,28 @@
-module.exports = {
+const UNCOMPILED = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@hookform',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'redux-persist/es',
+  'standard-navigation',
+];
+
+/** Every test runs twice: with the files, and the `Platform.OS`, of each phone. */
+const project = (platform) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
-};
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  roots: ['<rootDir>/src', '<rootDir>/__mocks__'],
+  resolver: '<rootDir>/src/test/resolver.js',
+  transform: {
+    '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

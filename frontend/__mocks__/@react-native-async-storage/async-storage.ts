@@ -1,0 +1,1 @@
+export { createAsyncStorage, default } from '@react-native-async-storage/async-storage/jest';
