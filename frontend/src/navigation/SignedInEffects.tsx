@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BookingEffects } from '../components/booking/BookingEffects';
 import { CallEffects } from '../components/call/CallEffects';
+import { MarkEffects } from '../components/catalog/MarkEffects';
 import { HealthSyncEffects } from '../components/challenge/HealthSyncEffects';
 import { ChatEffects } from '../components/chat/ChatEffects';
 import { PlayerHost } from '../components/player/PlayerHost';
@@ -24,6 +25,7 @@ export function SignedInEffects({ audience }: { audience: Audience }): ReactNode
         <>
           <ReminderEffects />
           <HealthSyncEffects />
+          <MarkEffects />
           <PlayerHost />
         </>
       )}

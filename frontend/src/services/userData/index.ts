@@ -2,11 +2,12 @@ import { reportCrash } from '../../device/crashReports';
 import { persistor, store } from '../../store';
 import { userDataWiped } from '../../store/account';
 import { persistOptions, queryClient } from '../queryClient';
+import { catalogData } from './catalog';
 import { chatData } from './chat';
 import { playerData } from './player';
 import { reminderData } from './reminder';
 
-const features = [chatData, playerData, reminderData];
+const features = [catalogData, chatData, playerData, reminderData];
 
 export function countUnsent(): number {
   return features.reduce((sum, feature) => sum + (feature.countUnsent?.(store.getState()) ?? 0), 0);
