@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, makeStyles, radius, space, type Tone } from '../theme';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { space, type Tone } from '../theme';
 import { IconButton } from './Button';
 import { IconTile, type IconName } from './Icon';
+import { SheetFrame } from './SheetFrame';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './toast';
@@ -31,9 +31,22 @@ export function Sheet({
   children,
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
+  const header = icon ? (
+    <Column align="center" gap="lg" style={styles.emblem}>
+      <IconTile name={icon} tone={tone} size={64} round />
+      <Text variant="title" heading={2} center>
+        {title}
+      </Text>
+    </Column>
+  ) : (
+    <Row style={styles.header}>
+      <Text variant="title" heading={2} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('close')} color="secondary" onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
       transparent
@@ -43,39 +56,10 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.xxl }]}
-      >
-        <View
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Animated.View
-          entering={SlideInDown.duration(250)}
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: bottom + space.lg }]}
-        >
-          <View style={styles.handle} />
-          {!icon && (
-            <Row style={styles.header}>
-              <Text variant="title" heading={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} color="secondary" onPress={onClose} />
-            </Row>
-          )}
+      {/* A phone draws a modal in a window of its own, outside the app's gestures and toast. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <SheetFrame header={header} onClose={onClose}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {icon && (
-              <Column align="center" gap="lg" style={styles.emblem}>
-                <IconTile name={icon} tone={tone} size={64} round />
-                <Text variant="title" heading={2} center>
-                  {title}
-                </Text>
-              </Column>
-            )}
             {children}
           </ScrollView>
           {footer ? (
@@ -83,41 +67,17 @@ export function Sheet({
               {footer}
             </Column>
           ) : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      {/* A phone draws a modal in a window of its own, over the app's toast. */}
-      {Platform.OS !== 'web' && <ToastHost />}
+        </SheetFrame>
+        {Platform.OS !== 'web' && <ToastHost />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  scrim: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    width: '100%',
-    maxWidth: layout.maxWidth,
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.card,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    borderRadius: 2,
-    marginTop: 10,
-    marginBottom: space.xs,
-    alignSelf: 'center',
-    backgroundColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
   header: { paddingLeft: space.xl, paddingRight: space.sm },
-  title: { flex: 1 },
-  emblem: { marginTop: space.sm },
+  emblem: { paddingTop: space.lg, paddingHorizontal: space.xl },
   content: {
     gap: space.md,
     paddingHorizontal: space.xl,
@@ -125,4 +85,4 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.md,
   },
   footer: { paddingHorizontal: space.xl, paddingTop: space.sm },
-}));
+});

@@ -134,8 +134,8 @@ const useStyles = makeStyles(({ colors, tints }) => ({
     backgroundColor: colors.inset,
     paddingRight: space.xs,
   },
-  focused: { borderColor: colors.brand },
-  faulty: { borderColor: colors.error, backgroundColor: tints.error },
+  focused: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${tints.brand}` },
+  faulty: { borderColor: colors.error },
   icon: { paddingLeft: 14, marginRight: -space.xs },
   input: {
     flex: 1,

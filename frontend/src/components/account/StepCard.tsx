@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../device/Gradient';
-import { layout, makeStyles, radius, space, useTheme, type Tone } from '../../theme';
+import { alpha, layout, makeStyles, radius, space, useTheme, type Tone } from '../../theme';
 import { IconButton } from '../Button';
 import { IconTile, type IconName } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -103,6 +103,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingTop: 28,
     paddingBottom: space.xl,
     borderRadius: radius.step,
+    borderWidth: 1,
+    borderColor: alpha(colors.white, 0.1),
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

@@ -8,8 +8,8 @@ import {
 } from '@respite/core/accounts/auth-api';
 import { CODE_LENGTH } from '@respite/core/accounts/invitation-code';
 import type { Wire } from '@respite/core/api/endpoint';
-import { ApiError } from '@respite/core/api/error';
-import { useEffect, useState } from 'react';
+import { ApiError, UnreachableError } from '@respite/core/api/error';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Steps } from '../../components/account/StepDots';
@@ -46,6 +46,7 @@ export function useJoining(): Joining {
   const { t } = useTranslation('joining');
   const linkedCode = codeIn(useParams<'Invite'>()?.code ?? '');
   const [current, setCurrent] = useState(0);
+  const replyWasLost = useRef(false);
   const [invitation, setInvitation] = useState<Wire<typeof authApi.checkInvitation.reply>>();
   // Staff and admins have no employer looking on.
   const isMember = (invitation?.role ?? 'member') === 'member';
@@ -63,6 +64,13 @@ export function useJoining(): Joining {
     form.setValue('code', linkedCode);
     setCurrent(0);
   }, [form, linkedCode]);
+
+  useEffect(() => {
+    const typing = form.watch(
+      (_, { name, type }) => type && form.clearErrors([name ?? 'root', 'root']),
+    );
+    return typing.unsubscribe;
+  }, [form]);
 
   function back() {
     form.clearErrors();
@@ -90,9 +98,18 @@ export function useJoining(): Joining {
 
   async function register(answers: Answers) {
     const consentVersion = isMember ? CONSENT_VERSION : undefined;
-    const account = await api.call(authApi.register, {
-      body: { ...answers, timezone: deviceZone(), consentVersion },
-    });
+    const { email, password } = answers;
+    const account = await api
+      .call(authApi.register, { body: { ...answers, timezone: deviceZone(), consentVersion } })
+      .catch((error: unknown) => {
+        if (error instanceof UnreachableError) replyWasLost.current = true;
+        // A try that seemed to fail may have used the code up, and made the account.
+        else if (replyWasLost.current)
+          return api
+            .call(authApi.login, { body: { email, password } })
+            .catch(() => Promise.reject(error));
+        throw error;
+      });
     haptics.success();
     await enterAccount(account);
   }

@@ -31,12 +31,16 @@ export function Daybreak(): ReactNode {
           <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={indigo} />
             <Stop offset="0.3" stopColor={periwinkle} />
-            <Stop offset="0.72" stopColor={pinks?.[0]} />
-            <Stop offset="1" stopColor={warm?.[1]} />
+            <Stop offset="0.64" stopColor={pinks?.[0]} />
+            <Stop offset="0.95" stopColor={warm?.[1]} />
           </LinearGradient>
           <LinearGradient id="lake" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={violet} />
             <Stop offset="1" stopColor={indigo} />
+          </LinearGradient>
+          <LinearGradient id="hills" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={periwinkle} />
+            <Stop offset="1" stopColor={violet} />
           </LinearGradient>
           <ClipPath id="arch">
             <Path d="M0 120a120 120 0 0 1 240 0v156a24 24 0 0 1-24 24H24a24 24 0 0 1-24-24z" />
@@ -52,8 +56,8 @@ export function Daybreak(): ReactNode {
             <Circle cx={120} cy={196} r={63} opacity={0.16} />
             <Circle cx={120} cy={196} r={42} opacity={0.95} />
           </G>
-          <Path d="M70 234c48-12 82-58 124-56 18 1 34 9 46 18v38z" fill={violet} opacity={0.55} />
-          <Path d="M0 190c16-8 34-8 52 2 30 16 52 36 96 42H0z" fill={violet} opacity={0.8} />
+          <Path d="M70 234c48-12 82-58 124-56 18 1 34 9 46 18v38z" fill="url(#hills)" />
+          <Path d="M0 190c16-8 34-8 52 2 30 16 52 36 96 42H0z" fill={violet} />
           <Rect y={233} width={240} height={67} fill="url(#lake)" />
           {RIPPLES.map(([y, width]) => (
             <Rect
