@@ -1,3 +1,19 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const callSlice = createSlice({ name: 'call', initialState: {}, reducers: {} });
+interface OngoingCall {
+  appointmentId: string;
+  /** When it can no longer be joined, in milliseconds. */
+  closesAt: number;
+}
+
+/** Still set at launch only if the app was killed during a call. */
+export const callSlice = createSlice({
+  name: 'call',
+  initialState: { ongoing: null as OngoingCall | null },
+  reducers: {
+    callEntered: (_, { payload }: PayloadAction<OngoingCall>) => ({ ongoing: payload }),
+    callLeft: () => ({ ongoing: null }),
+  },
+});
+
+export const { callEntered, callLeft } = callSlice.actions;

@@ -8,6 +8,7 @@ export const callRoutes: Routes<CallParams> = {
   Call: {
     path: 'call/:appointmentId',
     who: ['member', 'psychologist'],
-    load: () => import('../../screens/Pending'),
+    load: () => import('../../screens/Call'),
+    options: { statusBarStyle: 'light', animation: 'fade' },
   },
 };

@@ -1,0 +1,3 @@
+import type { ReactNode } from 'react';
+
+export const SuggestClassButton: (props: { appointmentId: string }) => ReactNode = () => null;

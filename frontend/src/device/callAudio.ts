@@ -1,0 +1,78 @@
+import { DeviceEventEmitter, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { RTCPeerConnection } from 'react-native-webrtc';
+import { LEVEL_EVERY_MS, type CallAudio } from './callAudio.types';
+import type { Track } from './webrtc.types';
+
+interface AndroidRoutes {
+  /** A JSON array. */
+  availableAudioDeviceList: string;
+  selectedAudioDevice: string;
+}
+
+let androidRoutes: string[] = [];
+
+async function connectToSelf(sender: RTCPeerConnection, sink: RTCPeerConnection, track: Track) {
+  sender.addEventListener('icecandidate', ({ candidate }) => {
+    sink.addIceCandidate(candidate).catch(() => {});
+  });
+  sink.addEventListener('track', (event) => event.track && (event.track.enabled = false));
+  sender.addTrack(track);
+  const offer = await sender.createOffer();
+  await sink.setRemoteDescription(offer);
+  await sender.setLocalDescription(offer);
+  const answer = await sink.createAnswer();
+  await sink.setLocalDescription(answer);
+  await sender.setRemoteDescription(answer);
+}
+
+export const callAudio: CallAudio = {
+  start(onSpeaker) {
+    const watching = DeviceEventEmitter.addListener(
+      'onAudioDeviceChanged',
+      (routes: AndroidRoutes) => {
+        androidRoutes = JSON.parse(routes.availableAudioDeviceList);
+        onSpeaker(routes.selectedAudioDevice === 'SPEAKER_PHONE');
+      },
+    );
+    // In `audio` mode the proximity sensor blanks the screen, which may be showing the other side.
+    InCallManager.start({ media: 'video' });
+    if (Platform.OS === 'ios') {
+      void InCallManager.getIsWiredHeadsetPluggedIn().then((headset) =>
+        onSpeaker(!headset.isWiredHeadsetPluggedIn),
+      );
+    }
+    return () => {
+      watching.remove();
+      InCallManager.stop();
+    };
+  },
+
+  setSpeaker(on) {
+    // On Android, forcing the speaker off always means the earpiece, even with a headset on.
+    const headset = ['BLUETOOTH', 'WIRED_HEADSET'].find((route) => androidRoutes.includes(route));
+    if (headset && !on) void InCallManager.chooseAudioRoute(headset);
+    else InCallManager.setForceSpeakerphoneOn(on);
+  },
+
+  // libwebrtc plays every track that it receives.
+  play: () => () => {},
+
+  // libwebrtc opens the microphone only for a connected sender, so the phone calls itself, unheard.
+  watchLevel(microphone, onLevel) {
+    const [sender, sink] = [new RTCPeerConnection(), new RTCPeerConnection()];
+    connectToSelf(sender, sink, microphone).catch(() => onLevel(0));
+    const timer = setInterval(async () => {
+      const reports = (await sender.getStats()) as Map<
+        string,
+        { type: string; audioLevel?: number }
+      >;
+      onLevel([...reports.values()].find(({ type }) => type === 'media-source')?.audioLevel ?? 0);
+    }, LEVEL_EVERY_MS);
+    return () => {
+      clearInterval(timer);
+      sender.close();
+      sink.close();
+    };
+  },
+};
