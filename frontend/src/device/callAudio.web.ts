@@ -10,7 +10,7 @@ export const callAudio: CallAudio = {
 
   play(track) {
     const sound = Object.assign(new Audio(), { autoplay: true, srcObject: streamOf(track) });
-    return () => (sound.srcObject = null);
+    return () => sound.pause();
   },
 
   watchLevel(microphone, onLevel) {
