@@ -1,3 +1,11 @@
+import { useUnread } from '../services/chat/queries';
+import { useAppSelector } from '../store';
+
 export function useUnreadCount(): number {
-  return 0;
+  const chats = useAppSelector(
+    ({ account: { user } }) =>
+      (user?.role === 'member' && !user.careSealed) || user?.role === 'therapist',
+  );
+  const { data } = useUnread(chats);
+  return chats && data ? data.count : 0;
 }

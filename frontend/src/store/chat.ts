@@ -1,3 +1,37 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const chatSlice = createSlice({ name: 'chat', initialState: {}, reducers: {} });
+export type Content = { kind: 'text'; body: string } | { kind: 'voice'; durationSec: number };
+
+/** A voice message's clip is kept on the device under its `clientId`. */
+export type Unsent = Content & {
+  conversationId: string;
+  clientId: string;
+  /** Why the server will not take it. It then waits for its author to resend or delete it. */
+  refusal?: string;
+};
+
+export const chatSlice = createSlice({
+  name: 'chat',
+  initialState: { outbox: [] as Unsent[], drafts: {} as Partial<Record<string, string>> },
+  reducers: {
+    /** Goes to the end of the queue, also when it was there already. */
+    queued(state, { payload }: PayloadAction<Unsent>) {
+      state.outbox = [
+        ...state.outbox.filter(({ clientId }) => clientId !== payload.clientId),
+        payload,
+      ];
+    },
+    refused(state, { payload }: PayloadAction<{ clientId: string; refusal: string }>) {
+      const unsent = state.outbox.find(({ clientId }) => clientId === payload.clientId);
+      if (unsent) unsent.refusal = payload.refusal;
+    },
+    dequeued(state, { payload }: PayloadAction<string>) {
+      state.outbox = state.outbox.filter(({ clientId }) => clientId !== payload);
+    },
+    drafted(state, { payload }: PayloadAction<{ conversationId: string; text: string }>) {
+      state.drafts[payload.conversationId] = payload.text || undefined;
+    },
+  },
+});
+
+export const { queued, refused, dequeued, drafted } = chatSlice.actions;

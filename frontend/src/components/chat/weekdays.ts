@@ -1,0 +1,15 @@
+import { format } from 'date-fns/format';
+import { setISODay } from 'date-fns/setISODay';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const weekdayName = (weekday: number): string =>
+  format(setISODay(new Date(), weekday), 'EEE');
+
+/** "Mon–Fri" for a run of three or more, and otherwise "Mon, Thu". 1 is Monday. */
+export function formatWeekdays(weekdays: number[]): string {
+  const chosen = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+  const names = chosen.map(weekdayName);
+  const isRun = chosen.length > 2 && Math.max(...chosen) - Math.min(...chosen) < chosen.length;
+  return isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}

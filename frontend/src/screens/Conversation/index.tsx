@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CareGate } from '../../components/care/CareGate';
+import { Composer } from '../../components/chat/Composer';
+import { MessageList } from '../../components/chat/MessageList';
+import { usePresence } from '../../components/chat/useAttention';
+import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useParams } from '../../navigation/navigate';
+import { useUser } from '../../services/account';
+import { useConversation } from '../../services/chat/queries';
+import { CloseButton } from './CloseButton';
+
+/** A therapist's thread with one member, or a member's with a therapist who has left. */
+export default function Conversation(): ReactNode {
+  const { t } = useTranslation('chat');
+  const { conversationId } = useParams<'Conversation'>();
+  const answers = useUser().role === 'therapist';
+  const query = useConversation(conversationId);
+  const here = usePresence(answers ? conversationId : undefined);
+  const status = answers ? query.data?.status : undefined;
+  return (
+    <Screen
+      scroll={!query.data}
+      title={answers ? (query.data?.name ?? t('conversation')) : t('formerTherapist')}
+      subtitle={status === 'closed' ? t('closed') : here ? t('here') : undefined}
+      right={status === 'open' && <CloseButton conversationId={conversationId} />}
+      offlineNotice={t('offline')}
+      footer={
+        query.data &&
+        (answers ? (
+          <Composer conversationId={conversationId} />
+        ) : (
+          <Notice message={t('therapistLeft')} />
+        ))
+      }
+    >
+      <CareGate>
+        <QueryView query={query}>{(thread) => <MessageList conversation={thread} />}</QueryView>
+      </CareGate>
+    </Screen>
+  );
+}
