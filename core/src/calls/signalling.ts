@@ -42,6 +42,8 @@ export const callEvents = {
   replaced: socketEvent('call:replaced', z.object({ seatId: id })),
   /** To a psychologist: the answer of `GET /calls/waiting` has changed. */
   waiting: socketEvent('call:waiting', z.object({})),
+  /** To a member: the answer of `GET /me/suggestion` has changed. */
+  suggested: socketEvent('suggestion:changed', z.object({})),
 };
 
 /** Sent between the two devices on their data channel, so it needs no server. */

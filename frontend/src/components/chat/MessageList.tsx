@@ -97,7 +97,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
             busy={history.isFetchingNextPage}
             onPress={loadEarlier}
           />
-        ) : history.isPending && !history.isPaused ? null : (
+        ) : history.isPending && !history.isPaused ? undefined : (
           <QueryView query={history}>{() => null}</QueryView>
         )
       }

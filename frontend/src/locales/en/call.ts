@@ -79,7 +79,7 @@ export const call = {
   outside: {
     bookAgain: 'Book again',
     rejoin: 'Rejoin',
-    early: { title: "It isn't time yet", message: 'You can join from {{time}} on the day.' },
+    early: { title: "It isn't time yet", message: 'You can join from {{moment}}.' },
     hungUp: {
       title: 'You left the call',
       message: 'Your camera and microphone are off. Take a moment before whatever comes next.',
@@ -89,27 +89,16 @@ export const call = {
       message: 'You joined on another device, so this one has left.',
     },
     over: { title: 'The appointment is over', message: 'Your camera and microphone are off.' },
-    missed: {
-      title: 'The appointment was missed',
-      message: 'The room closes 15 minutes after the start if the member has not joined.',
-    },
-    absent: {
-      title: "We're sorry",
-      message:
-        "Your psychologist couldn't make it. This wasn't your doing, and you can book again now.",
-    },
-    cancelled: { title: 'The appointment was cancelled', message: 'Its room is closed.' },
+    ended: 'The appointment did not take place',
   },
   suggestion: {
     action: 'Suggest a class',
-    change: 'Change the suggestion',
-    current: 'Suggested: {{title}}',
+    current: 'You suggested',
     explanation: 'It appears on their Home. You will not learn whether they play it.',
     search: 'Search classes',
     none: 'No class matches.',
     sent: 'Suggestion sent',
     from: 'Suggested by {{name}}',
-    unseen: "They won't know whether you play it.",
     dismiss: 'Put the suggestion away',
   },
 } as const;

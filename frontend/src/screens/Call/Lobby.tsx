@@ -3,18 +3,19 @@ import { callsApi, type Grant } from '@respite/core/calls/calls-api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { otherPerson } from '../../components/booking/wording';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatTime } from '../../device/locale';
+import { useUser } from '../../services/account';
 import { api } from '../../services/api';
 import { DeviceNotice } from './DeviceNotice';
 import { MicrophoneLevel } from './MicrophoneLevel';
 import { Preview } from './Preview';
 import type { Devices } from './useDevices';
-import { useOtherPerson } from './useOtherPerson';
 
 interface Props {
   appointment: Appointment;
@@ -25,7 +26,7 @@ interface Props {
 /** The check before joining. Nothing leaves the device, and being here does not count as joining. */
 export function Lobby({ appointment, devices, onGrant }: Props): ReactNode {
   const { t } = useTranslation('call');
-  const { name } = useOtherPerson(appointment);
+  const { name } = otherPerson(appointment, useUser().role);
   const { microphone, cameraOn } = devices;
   const join = useMutation({
     mutationFn: () => api.call(callsApi.join, { params: { id: appointment.id } }),

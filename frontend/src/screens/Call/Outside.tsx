@@ -3,14 +3,15 @@ import { joinState, settledAt } from '@respite/core/booking/status';
 import { JOIN_OPENS_BEFORE } from '@respite/core/booking/timing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { bookAgain, endingOf } from '../../components/booking/ending';
+import { shortMoment } from '../../components/booking/wording';
 import { Button } from '../../components/Button';
 import { SuggestClassButton } from '../../components/call/SuggestClassButton';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
-import { formatTime } from '../../device/locale';
 import { useServerNow } from '../../hooks/useServerNow';
-import { goBack, replace } from '../../navigation/navigate';
+import { goBack } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
 
 export type Exit = 'hungUp' | 'replaced' | 'over';
@@ -20,19 +21,7 @@ const ICONS = {
   hungUp: 'hand-heart-outline',
   replaced: 'cellphone-link',
   over: 'calendar-check-outline',
-  missed: 'calendar-remove-outline',
-  absent: 'calendar-remove-outline',
-  cancelled: 'calendar-remove-outline',
 } satisfies Record<string, IconName>;
-
-function situationOf(appointment: Appointment, now: number, isMember: boolean, exit?: Exit) {
-  const { status, cancelReason } = settledAt(appointment, now);
-  if (status === 'no_show') return 'missed';
-  if (status === 'cancelled') {
-    return isMember && cancelReason === 'psychologist_absent' ? 'absent' : 'cancelled';
-  }
-  return status === 'completed' ? 'over' : (exit ?? 'early');
-}
 
 interface Props {
   appointment: Appointment;
@@ -41,40 +30,44 @@ interface Props {
 }
 
 /** Before the room opens, and after leaving it. */
-export function Outside({ appointment, exit, onRejoin }: Props): ReactNode {
+export function Outside({ appointment: stored, exit, onRejoin }: Props): ReactNode {
   const { t } = useTranslation(['call', 'common']);
   const now = useServerNow();
-  const isMember = useUser().role === 'member';
-  const { status, psychologistId } = settledAt(appointment, now);
-  const situation = situationOf(appointment, now, isMember, exit);
-  const time = formatTime(Date.parse(appointment.start) - JOIN_OPENS_BEFORE);
-  const canRebook = isMember && status !== 'booked' && situation !== 'replaced';
-  const tookPlace = status === 'in_progress' || status === 'completed';
+  const { role } = useUser();
+  const appointment = settledAt(stored, now);
+  const { id, status, start } = appointment;
+  const situation = status === 'completed' ? 'over' : (exit ?? 'early');
+  const fellThrough = status === 'cancelled' || status === 'no_show';
+  const moment = shortMoment(Date.parse(start) - JOIN_OPENS_BEFORE);
+  const footer = (
+    <>
+      {status !== 'booked' && situation !== 'replaced' && role === 'member' && (
+        <Button label={t('outside.bookAgain')} onPress={() => bookAgain(appointment)} />
+      )}
+      {status !== 'booked' && !fellThrough && role === 'psychologist' && (
+        <SuggestClassButton appointmentId={id} />
+      )}
+      {joinState(appointment, now) === 'open' && (
+        <Button variant="outline" label={t('outside.rejoin')} onPress={onRejoin} />
+      )}
+      <Button variant="text" label={t('common:done')} onPress={goBack} />
+    </>
+  );
   return (
-    <Screen
-      onBack={null}
-      offlineNotice={null}
-      footer={
-        <>
-          {canRebook && (
-            <Button
-              label={t('outside.bookAgain')}
-              onPress={() => replace('Slots', { psychologistId })}
-            />
-          )}
-          {!isMember && tookPlace && <SuggestClassButton appointmentId={appointment.id} />}
-          {joinState(appointment, now) === 'open' && (
-            <Button variant="outline" label={t('outside.rejoin')} onPress={onRejoin} />
-          )}
-          <Button variant="text" label={t('common:done')} onPress={goBack} />
-        </>
-      }
-    >
-      <EmptyState
-        icon={ICONS[situation]}
-        title={t(`outside.${situation}.title`)}
-        message={t(`outside.${situation}.message`, { time })}
-      />
+    <Screen onBack={null} offlineNotice={null} footer={footer}>
+      {fellThrough ? (
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('outside.ended')}
+          message={endingOf(appointment, role)}
+        />
+      ) : (
+        <EmptyState
+          icon={ICONS[situation]}
+          title={t(`outside.${situation}.title`)}
+          message={t(`outside.${situation}.message`, { moment })}
+        />
+      )}
     </Screen>
   );
 }

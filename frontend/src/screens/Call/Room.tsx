@@ -5,9 +5,11 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { otherPerson } from '../../components/booking/wording';
 import { IconButton } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { Column, Row } from '../../components/Stack';
+import { useUser } from '../../services/account';
 import { alpha, layout, makeStyles, radius, space } from '../../theme';
 import { CallHeader } from './CallHeader';
 import { CallNotices } from './CallNotices';
@@ -17,7 +19,6 @@ import { OwnPicture } from './OwnPicture';
 import { Stage } from './Stage';
 import { useCall } from './useCall';
 import type { Devices } from './useDevices';
-import { useOtherPerson } from './useOtherPerson';
 
 interface Props {
   appointment: Appointment;
@@ -30,7 +31,7 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
   const { t } = useTranslation('call');
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const person = useOtherPerson(appointment);
+  const person = otherPerson(appointment, useUser().role);
   const call = useCall(appointment, grant, devices);
   const { phase } = call;
 

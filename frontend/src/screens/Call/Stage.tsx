@@ -10,7 +10,6 @@ import { Gradient } from '../../device/Gradient';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CallState } from '../../services/call/session';
 import { alpha, makeStyles, space, useTheme } from '../../theme';
-import type { Person } from './useOtherPerson';
 
 const PORTRAIT = 112;
 
@@ -25,7 +24,7 @@ const breathing = {
 
 interface Props {
   call: CallState;
-  person: Person;
+  person: { name: string; uri: string | null };
   audioOnly: boolean;
 }
 
@@ -43,7 +42,7 @@ export function Stage({ call, person, audioOnly }: Props): ReactNode {
   const { colors, tints } = useTheme();
   const { width, height } = useWindowDimensions();
   const still = useReducedMotion();
-  const { name, photoUrl } = person;
+  const { name, uri } = person;
   const situation = situationOf(call, audioOnly);
   const title = situation && t(`stage.${situation}.title`, { name });
   useAnnouncement(title ?? t('stage.connected', { name }));
@@ -67,7 +66,7 @@ export function Stage({ call, person, audioOnly }: Props): ReactNode {
         <Gradient colors={[tints.brand, colors.page, colors.page]} style={styles.veil}>
           <View style={styles.portrait}>
             <Animated.View style={[styles.halo, situation === 'waiting' && !still && breathing]} />
-            <Avatar name={name} uri={photoUrl} size={PORTRAIT} />
+            <Avatar name={name} uri={uri} size={PORTRAIT} />
           </View>
           <Column role="status" gap="xs" style={styles.words}>
             <Text variant="h2" center>

@@ -17,6 +17,8 @@ import { api } from '../../services/api';
 import { chatKeys, useReplyHours } from '../../services/chat/queries';
 import { queryClient } from '../../services/queryClient';
 
+const clockTime = (time: string): string => formatTime(parse(time, 'HH:mm', new Date()));
+
 function ReplyHoursSheet({
   saved,
   onClose,
@@ -91,9 +93,7 @@ export function ReplyHoursRow(): ReactNode {
   const { data: saved } = useReplyHours();
   const [editing, setEditing] = useState(false);
   if (!saved) return null;
-  const [from, to] = [saved.from, saved.to].map((time) =>
-    formatTime(parse(time, 'HH:mm', new Date())),
-  );
+  const [from, to] = [clockTime(saved.from), clockTime(saved.to)];
   return (
     <>
       <MenuGroup>
