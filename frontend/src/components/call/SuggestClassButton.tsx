@@ -3,7 +3,6 @@ import type { Library } from '@respite/core/catalog/library';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { api } from '../../services/api';
 import { useCatalog } from '../../services/catalog';
 import { Button } from '../Button';
@@ -27,7 +26,9 @@ function Choices({
 }): ReactNode {
   const { t } = useTranslation('call');
   const [query, setQuery] = useState('');
-  const found = useCatalogSearch(library, query) ?? library.sessions;
+  const found = library.sessions.filter(({ title }) =>
+    title.toLowerCase().includes(query.toLowerCase()),
+  );
   const sessions = found
     .flatMap(({ id }) => library.sessionById.get(id) ?? [])
     .slice(0, MOST_SHOWN);
