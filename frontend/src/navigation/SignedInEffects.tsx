@@ -5,6 +5,7 @@ import { MarkEffects } from '../components/catalog/MarkEffects';
 import { HealthSyncEffects } from '../components/challenge/HealthSyncEffects';
 import { ChatEffects } from '../components/chat/ChatEffects';
 import { PlayerHost } from '../components/player/PlayerHost';
+import { NotificationLinks } from '../components/reminder/NotificationLinks';
 import { ReminderEffects } from '../components/reminder/ReminderEffects';
 import { keepConnected } from '../services/socket';
 import type { Audience } from './types';
@@ -14,6 +15,7 @@ export function SignedInEffects({ audience }: { audience: Audience }): ReactNode
   useEffect(keepConnected, []);
   return (
     <>
+      <NotificationLinks />
       {audience !== 'psychologist' && <ChatEffects />}
       {audience !== 'therapist' && (
         <>

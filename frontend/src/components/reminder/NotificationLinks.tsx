@@ -1,10 +1,9 @@
-import { useLinkTo } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { notifications } from '../../device/notifications';
+import { openPath } from '../../navigation/linking';
 
 /** Opens the screen that a tapped notification names. */
 export function NotificationLinks(): ReactNode {
-  const open = useEffectEvent(useLinkTo());
-  useEffect(() => notifications.onOpen((path) => open(path)), []);
+  useEffect(() => notifications.onOpen(openPath), []);
   return null;
 }
