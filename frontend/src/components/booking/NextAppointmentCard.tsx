@@ -10,6 +10,7 @@ import { AppointmentRow } from './AppointmentRow';
 import { CancellationNotice } from './CancellationNotice';
 import { noticeOf } from './choices';
 import { JoinButton } from './JoinButton';
+import { WaitingPill } from './WaitingPill';
 import { countdown, nearMoment } from './wording';
 
 /** Whatever can be joined now, the next appointment after that, and news of a cancellation. */
@@ -34,6 +35,7 @@ export function NextAppointmentCard(): ReactNode {
             </Text>
           </Row>
           <AppointmentRow appointment={appointment} when={nearMoment(appointment.start, now)} />
+          <WaitingPill appointment={appointment} />
           {appointment !== next && <JoinButton appointment={appointment} now={now} />}
         </Card>
       ))}

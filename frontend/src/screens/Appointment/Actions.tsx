@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { SuggestClassButton } from '../../components/call/SuggestClassButton';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { notifications } from '../../device/notifications';
 import { navigate } from '../../navigation/navigate';
@@ -34,6 +35,9 @@ export function Actions({ appointment, now }: Props): ReactNode {
         />
       </MenuGroup>
     );
+  }
+  if (!isMember && (status === 'in_progress' || status === 'completed')) {
+    return <SuggestClassButton appointmentId={id} />;
   }
   if (status !== 'booked') return null;
   return (

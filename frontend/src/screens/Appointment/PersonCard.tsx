@@ -2,6 +2,7 @@ import type { Appointment } from '@respite/core/booking/appointment-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { WaitingPill } from '../../components/booking/WaitingPill';
 import { otherPerson, zoneLabel } from '../../components/booking/wording';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -25,6 +26,7 @@ export function PersonCard({ appointment }: { appointment: Appointment }): React
           </Text>
         </Column>
       </Row>
+      <WaitingPill appointment={appointment} />
     </Card>
   );
 }

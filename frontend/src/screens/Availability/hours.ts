@@ -2,21 +2,18 @@ import { windowInput, type WeeklyRange } from '@respite/core/booking/availabilit
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { setISODay } from 'date-fns/setISODay';
 import { t } from 'i18next';
-import { formatTime } from '../../device/locale';
+import { formatTime, momentOfTime } from '../../device/locale';
 
 export type Range = Omit<WeeklyRange, 'weekday'>;
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-// A Monday far from any change of the clocks, only for wording.
-const SOME_MONDAY = '2024-01-08';
-
-export const weekdayName = (weekday: number): string =>
-  format(addDays(parseISO(SOME_MONDAY), weekday - 1), 'EEEE');
+export const weekdayName = (weekday: number): string => format(setISODay(0, weekday), 'EEEE');
 
 export function rangeLabel({ from, to }: Range): string {
-  const shown = (time: string): string => formatTime(parseISO(`${SOME_MONDAY}T${time}`));
+  const shown = (time: string): string => formatTime(momentOfTime(time));
   return t('booking:range', { from: shown(from), to: shown(to) });
 }
 
