@@ -3,8 +3,13 @@ export const call = {
   ownPicture: 'Your picture',
   theirPicture: 'Live picture of {{name}}',
   theyAreMuted: '{{name}} is muted',
-  openSettings: 'Open settings',
-  browserSettings: 'Allow it in the site settings, behind the icon beside the address bar.',
+  settings: {
+    open: 'Open settings',
+    find: 'Find the settings',
+    title: 'Allow it in your browser',
+    steps:
+      'Press the icon to the left of the address, allow the microphone and camera for this site, then reload the page.',
+  },
   lobby: {
     title: 'Before you join',
     subtitle: 'With {{name}} at {{time}}',

@@ -1,5 +1,6 @@
 export const chat = {
   title: 'Your therapist',
+  namedTitle: '{{name}}, your therapist',
   conversation: 'Conversation',
   formerTherapist: 'Your earlier therapist',
   replies: 'Replies {{days}}, {{from}}–{{to}} your time',

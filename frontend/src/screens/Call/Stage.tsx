@@ -15,7 +15,7 @@ const PORTRAIT = 112;
 
 /** About six breaths a minute, a pace that calms someone who is waiting. */
 const breathing = {
-  animationName: { from: { transform: [{ scale: 0.86 }] }, to: { transform: [{ scale: 1.1 }] } },
+  animationName: { from: { transform: [{ scale: 0.84 }] }, to: { transform: [{ scale: 1.14 }] } },
   animationDuration: 5000,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -84,11 +84,11 @@ export function Stage({ call, person, audioOnly }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   veil: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
-  portrait: { padding: 36 },
+  portrait: { padding: space.xxl },
   halo: {
     position: 'absolute',
     inset: 0,
-    borderRadius: PORTRAIT,
+    borderRadius: PORTRAIT / 2,
     backgroundColor: alpha(colors.brand, 0.1),
   },
   words: { maxWidth: 340, paddingHorizontal: space.lg },

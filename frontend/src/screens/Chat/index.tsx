@@ -6,7 +6,6 @@ import { MessageList } from '../../components/chat/MessageList';
 import { usePresence } from '../../components/chat/useAttention';
 import { EmergencyBanner } from '../../components/emergency/EmergencyBanner';
 import { EmptyState } from '../../components/EmptyState';
-import { Pill } from '../../components/Pill';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
@@ -30,15 +29,8 @@ export default function Chat(): ReactNode {
   return (
     <Screen
       scroll={!thread}
-      title={thread?.name ?? t('title')}
-      subtitle={replyHours}
-      right={
-        here && (
-          <Column>
-            <Pill tone="success" label={t('here')} />
-          </Column>
-        )
-      }
+      title={thread?.name ? t('namedTitle', { name: thread.name }) : t('title')}
+      subtitle={here ? t('here') : replyHours}
       offlineNotice={t('offline')}
       footer={thread && <Composer conversationId={thread.id} />}
     >
