@@ -45,6 +45,7 @@ const dayCompletion = z.object({
 });
 export type DayCompletion = Wire<typeof dayCompletion>;
 
+/** An unfinished playthrough. Once it earns its completion, it is saved as empty. */
 const playthrough = z.object({
   positionSec: z.int().min(0).max(DAY_SEC),
   /** Travels with the position, so that a class begun on one device completes on another. */
@@ -56,8 +57,6 @@ const playthrough = z.object({
         spans.every((span, at) => span.from < span.to && span.from > (spans[at - 1]?.to ?? -1)),
       'List the played spans in order, apart from each other.',
     ),
-  /** Set once this playthrough has earned its completion. */
-  completedAt: instant.nullable(),
   updatedAt: instant,
 });
 export type Playthrough = Wire<typeof playthrough>;
@@ -70,6 +69,9 @@ const playedSession = z.object({
   positionSec: z.int(),
 });
 export type PlayedSession = Wire<typeof playedSession>;
+
+/** A completion dated further ahead of the server's clock is refused until it is due. */
+export const CLOCK_LEEWAY_MS = 5 * 60_000;
 
 export const practiceApi = {
   complete: endpoint({

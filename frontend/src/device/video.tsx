@@ -17,7 +17,7 @@ function sourceOf({ uri, startSec, title, artist, artworkUri }: Recording): Reac
   };
 }
 
-export function Video({ first, listener, ref }: VideoProps): ReactElement {
+export function Video({ first, repeat, listener, ref }: VideoProps): ReactElement {
   const player = useRef<VideoRef>(null);
   const [source] = useState(() => sourceOf(first));
   const seeking = useRef(false);
@@ -62,6 +62,7 @@ export function Video({ first, listener, ref }: VideoProps): ReactElement {
       resizeMode="contain"
       // A SurfaceView ignores opacity and rounded corners.
       viewType={ViewType.TEXTURE}
+      repeat={repeat}
       playInBackground
       playWhenInactive
       showNotificationControls
@@ -75,7 +76,7 @@ export function Video({ first, listener, ref }: VideoProps): ReactElement {
       // Neither platform's library pauses by itself when headphones are pulled out.
       onAudioBecomingNoisy={() => setPlaying(false)}
       onEnd={() => {
-        setPlaying(false);
+        if (!repeat) setPlaying(false);
         listener.onEnd();
       }}
       onError={listener.onError}

@@ -34,6 +34,8 @@ export interface VideoListener {
 /** The player fills its parent, and starts `first` by itself. Later ones come through `load`. */
 export interface VideoProps {
   first: Recording;
+  /** Starts again at each end. */
+  repeat: boolean;
   listener: VideoListener;
   ref: Ref<VideoControls>;
 }

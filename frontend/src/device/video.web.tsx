@@ -12,7 +12,7 @@ function announce({ title, artist, artworkUri }: Recording): void {
 }
 
 /** The library's own web player misreads volume and leaves a refused `play()` unhandled. */
-export function Video({ first, listener, ref }: VideoProps): ReactElement {
+export function Video({ first, repeat, listener, ref }: VideoProps): ReactElement {
   const element = useRef<HTMLVideoElement>(null);
   const [opening] = useState(first);
 
@@ -49,6 +49,7 @@ export function Video({ first, listener, ref }: VideoProps): ReactElement {
       aria-hidden
       autoPlay
       playsInline
+      loop={repeat}
       onTimeUpdate={({ currentTarget }) =>
         currentTarget.readyState > 0 && listener.onPosition(currentTarget.currentTime)
       }

@@ -1,3 +1,81 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Session } from '@respite/core/catalog/entities';
+import type { NewCompletion, Playthrough } from '@respite/core/practice/api';
 
-export const playerSlice = createSlice({ name: 'player', initialState: {}, reducers: {} });
+/** Carries its date and title, so that it can be shown before the server has it. */
+export type QueuedCompletion = NewCompletion & { localDate: string; title: string };
+
+export interface Download {
+  sessionId: string;
+  /** A name inside the downloads folder, which itself moves at each iOS update. */
+  localPath: string;
+  sizeBytes: number;
+  downloadedAt: string;
+  /** As it was when downloaded, so that it plays without a catalog. */
+  session: Session;
+}
+
+interface PlayerState {
+  queue: QueuedCompletion[];
+  playthroughs: Record<string, Playthrough & { sent: boolean }>;
+  downloads: Record<string, Download>;
+  captionsOn: boolean;
+}
+
+const initialState: PlayerState = { queue: [], playthroughs: {}, downloads: {}, captionsOn: false };
+
+const isSame = (one: NewCompletion, other: NewCompletion): boolean =>
+  one.sessionId === other.sessionId && one.completedAt === other.completedAt;
+
+type OfSession<Value> = PayloadAction<Value & { sessionId: string }>;
+
+export const playerSlice = createSlice({
+  name: 'player',
+  initialState,
+  reducers: {
+    /** One step with emptying its playthrough, so that no kill can earn it a second time. */
+    completionQueued(state, { payload }: PayloadAction<QueuedCompletion>) {
+      state.queue = [...state.queue.filter((item) => !isSame(item, payload)), payload];
+      const updatedAt = payload.completedAt;
+      state.playthroughs[payload.sessionId] = {
+        positionSec: 0,
+        played: [],
+        updatedAt,
+        sent: false,
+      };
+    },
+    /** One whose minutes rose while it travelled stays. */
+    completionsSent(state, { payload }: PayloadAction<QueuedCompletion[]>) {
+      state.queue = state.queue.filter(
+        (item) => !payload.some((sent) => isSame(sent, item) && sent.minutes === item.minutes),
+      );
+    },
+    playthroughSaved(state, { payload: { sessionId, ...playthrough } }: OfSession<Playthrough>) {
+      state.playthroughs[sessionId] = { ...playthrough, sent: false };
+    },
+    playthroughSent(state, { payload }: OfSession<{ updatedAt: string }>) {
+      const playthrough = state.playthroughs[payload.sessionId];
+      if (playthrough?.updatedAt === payload.updatedAt) playthrough.sent = true;
+    },
+    downloadAdded(state, { payload }: PayloadAction<Download>) {
+      state.downloads[payload.sessionId] = payload;
+    },
+    downloadsRemoved(state, { payload }: PayloadAction<string[]>) {
+      const kept = Object.entries(state.downloads).filter(([id]) => !payload.includes(id));
+      state.downloads = Object.fromEntries(kept);
+    },
+    captionsToggled(state) {
+      state.captionsOn = !state.captionsOn;
+    },
+  },
+});
+
+export const {
+  completionQueued,
+  completionsSent,
+  playthroughSaved,
+  playthroughSent,
+  downloadAdded,
+  downloadsRemoved,
+  captionsToggled,
+} = playerSlice.actions;

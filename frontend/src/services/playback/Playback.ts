@@ -1,0 +1,231 @@
+import { ApiError, UnreachableError } from '@respite/core/api/error';
+import type { Session } from '@respite/core/catalog/entities';
+import { onlineManager } from '@tanstack/react-query';
+import type { Recording, VideoControls, VideoListener } from '../../device/video.types';
+import { volumeBefore } from './sleepTimer';
+import { sourceOf, startOf, streamOf } from './sources';
+import { type Failure, isRunning, type PlaybackState } from './state';
+import { Tracker } from './Tracker';
+
+interface Observer {
+  onState: (state: PlaybackState) => void;
+  onPosition: (positionSec: number) => void;
+}
+
+const MAX_RELOADS = 2;
+
+function failureOf(error: unknown): Failure {
+  if (error instanceof ApiError) return error.status === 404 ? 'withdrawn' : 'unreachable';
+  if (!(error instanceof UnreachableError)) return 'unplayable';
+  return onlineManager.isOnline() ? 'unreachable' : 'offline';
+}
+
+/** One session in the player. It lives outside React, which stops on a locked Android phone. */
+export class Playback {
+  private state: PlaybackState;
+  private readonly observer: Observer;
+  private video: VideoControls | null = null;
+  private tracker: Tracker | undefined;
+  private positionSec = 0;
+  /** Reports from before a seek keep arriving for a moment after it. */
+  private leftSec: number | null = null;
+  private speed = 0;
+  private buffering = true;
+  private wanted = true;
+  private reloads = 0;
+  private closed = false;
+
+  constructor(session: Session, observer: Observer) {
+    this.observer = observer;
+    this.state = {
+      session,
+      first: null,
+      status: 'loading',
+      failure: null,
+      completed: false,
+      sleepAt: null,
+    };
+  }
+
+  readonly attach = (video: VideoControls | null): void => {
+    this.video = video;
+  };
+
+  readonly listener: VideoListener = {
+    onPosition: (positionSec) => this.report(positionSec),
+    onSpeed: (speed) => {
+      this.tracker?.setSpeed((this.speed = speed));
+      if (speed > 0) this.wanted = true;
+      else void this.reconcile().then(() => this.tracker?.save());
+      this.settle();
+    },
+    onBuffering: (buffering) => {
+      this.buffering = buffering;
+      this.settle();
+    },
+    onEnd: () => this.end(),
+    onError: () => void this.recover(),
+  };
+
+  async open(): Promise<void> {
+    this.moveTo(0);
+    this.update({ status: 'loading', failure: null });
+    try {
+      const asked = this.state.session;
+      const [{ uri, session }, start] = await Promise.all([sourceOf(asked), startOf(asked)]);
+      if (this.closed) return;
+      this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
+      this.moveTo(start.positionSec);
+      this.update({ session, first: this.recordingOf(uri) });
+    } catch (error) {
+      this.update({ status: 'failed', failure: failureOf(error) });
+    }
+  }
+
+  canGoOn({ id }: Session): boolean {
+    return id === this.state.session.id && this.state.status !== 'ended';
+  }
+
+  play(): void {
+    this.wanted = true;
+    if (this.state.sleepAt && this.state.sleepAt <= Date.now()) this.setSleepTimer(null);
+    if (this.state.status === 'ended') {
+      this.update({ status: 'paused' });
+      this.seek(this.tracker?.firstGapSec ?? 0);
+    }
+    if (this.state.status !== 'failed') return this.video?.play();
+    this.reloads = 0;
+    void (this.state.first ? this.reload() : this.open());
+  }
+
+  pause(): void {
+    this.wanted = false;
+    this.video?.pause();
+    this.settle();
+  }
+
+  seek(toSec: number): void {
+    const target = Math.max(0, Math.min(toSec, this.state.session.durationSec));
+    if (!this.video || target === this.positionSec) return;
+    // Both phones stop for a moment during a seek, which should not look like a pause.
+    this.buffering ||= this.speed > 0;
+    this.tracker?.seek(target);
+    this.video.seek(target);
+    this.moveTo(target);
+  }
+
+  skip(bySec: number): void {
+    this.seek(this.positionSec + bySec);
+  }
+
+  setSleepTimer(minutes: number | null): void {
+    this.video?.setVolume(1);
+    this.update({ sleepAt: minutes && Date.now() + minutes * 60_000 });
+  }
+
+  /** Asks the player where it is, since progress events may stop in the background. */
+  async reconcile(): Promise<void> {
+    const positionSec = await this.video?.position();
+    if (positionSec != null) this.report(positionSec);
+  }
+
+  save(): void {
+    this.tracker?.save();
+  }
+
+  close(): void {
+    this.video?.pause();
+    this.tracker?.save();
+    this.tracker = undefined;
+    this.closed = true;
+  }
+
+  private report(positionSec: number): void {
+    if (this.closed || this.state.status === 'ended' || this.state.status === 'failed') return;
+    this.checkSleepTimer();
+    const isNear = (sec: number | null): boolean => sec !== null && Math.abs(positionSec - sec) < 1;
+    if (isNear(this.leftSec) && !isNear(this.positionSec)) return;
+    this.leftSec = null;
+    if (positionSec > this.positionSec && this.speed > 0) {
+      this.reloads = 0;
+      this.listener.onBuffering(false);
+    }
+    this.tracker?.report(positionSec);
+    this.observer.onPosition((this.positionSec = positionSec));
+  }
+
+  /** A deadline checked at each report, because timers stop on a locked Android phone. */
+  private checkSleepTimer(): void {
+    const { sleepAt } = this.state;
+    if (!sleepAt) return;
+    const volume = volumeBefore(sleepAt, Date.now());
+    if (volume > 0) return this.video?.setVolume(volume);
+    // If it ran out during a pause, this is someone who has just pressed play.
+    if (this.tracker?.wasRunningAt(sleepAt)) this.pause();
+    this.setSleepTimer(null);
+  }
+
+  private end(): void {
+    const repeats = this.state.sleepAt !== null;
+    this.report(this.state.session.durationSec);
+    if (repeats) return;
+    this.tracker?.setSpeed(0);
+    this.tracker?.seek(this.tracker.firstGapSec);
+    this.tracker?.save();
+    this.update({ status: 'ended' });
+  }
+
+  /** An expired link and a dropped connection look alike, and a fresh link mends both. */
+  private async recover(): Promise<void> {
+    await this.reconcile();
+    this.tracker?.setSpeed((this.speed = 0));
+    this.tracker?.save();
+    // Loading again would start a paused player by itself.
+    if (isRunning(this.state) && this.reloads++ < MAX_RELOADS) return this.reload();
+    this.update({ status: 'failed', failure: this.reloads > MAX_RELOADS ? 'unplayable' : null });
+  }
+
+  private async reload(): Promise<void> {
+    this.buffering = true;
+    this.update({ status: 'loading', failure: null });
+    try {
+      const { session } = this.state;
+      // The second try passes over a download, which may be what is broken.
+      const uri = this.reloads > 1 ? await streamOf(session) : (await sourceOf(session)).uri;
+      if (this.closed) return;
+      this.leftSec = 0;
+      this.video?.load(this.recordingOf(uri));
+      if (this.wanted) this.video?.play();
+      else this.video?.pause();
+    } catch (error) {
+      this.update({ status: 'failed', failure: failureOf(error) });
+    }
+  }
+
+  private recordingOf(uri: string): Recording {
+    const { title, topic, coverUrl } = this.state.session;
+    return {
+      uri,
+      startSec: this.positionSec,
+      title,
+      artist: topic,
+      artworkUri: coverUrl ?? undefined,
+    };
+  }
+
+  private moveTo(positionSec: number): void {
+    this.leftSec = this.positionSec;
+    this.observer.onPosition((this.positionSec = positionSec));
+  }
+
+  private settle(): void {
+    if (this.state.status === 'ended' || this.state.status === 'failed') return;
+    const moving = this.speed > 0 ? 'playing' : 'paused';
+    const status = this.buffering && this.wanted ? 'loading' : moving;
+    if (status !== this.state.status) this.update({ status });
+  }
+
+  private update(change: Partial<PlaybackState>): void {
+    if (!this.closed) this.observer.onState((this.state = { ...this.state, ...change }));
+  }
+}

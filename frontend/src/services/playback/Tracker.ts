@@ -1,0 +1,103 @@
+import type { Session } from '@respite/core/catalog/entities';
+import type { Playthrough } from '@respite/core/practice/api';
+import {
+  isComplete,
+  minutesPlayed,
+  playedSeconds,
+  secondsToComplete,
+} from '@respite/core/practice/played-time';
+import {
+  afterReport,
+  afterSeek,
+  type Playhead,
+  playheadAt,
+  withSpeed,
+} from '@respite/core/practice/playhead';
+import type { QueuedCompletion } from '../../store/player';
+import { completionOf, queueCompletion, savePlaythrough, sendPractice } from '../practiceQueue';
+
+const SAVE_EVERY_MS = 5000;
+const SEND_EVERY_MS = 30_000;
+
+/** Turns one playthrough's reports into a saved position and, once, a completion. */
+export class Tracker {
+  private readonly session: Session;
+  private readonly onCompleted: () => void;
+  private head: Playhead;
+  private completion: QueuedCompletion | undefined;
+  private movingSince = Date.now();
+  private startedAt = Date.now();
+  private savedAt = Date.now();
+  private sentAt = Date.now();
+  private moved = false;
+
+  constructor(
+    session: Session,
+    start: Pick<Playthrough, 'positionSec' | 'played'>,
+    onCompleted: () => void,
+  ) {
+    this.session = session;
+    this.onCompleted = onCompleted;
+    this.head = playheadAt(start.positionSec, start.played);
+  }
+
+  private get minutes(): number {
+    return minutesPlayed(this.head.played, this.session.durationSec);
+  }
+
+  /** Where the first stretch that was skipped begins. */
+  get firstGapSec(): number {
+    const [first] = this.head.played;
+    return first && first.from < 1 ? first.to : 0;
+  }
+
+  wasRunningAt(time: number): boolean {
+    return this.startedAt <= time;
+  }
+
+  setSpeed(speed: number): void {
+    if (speed > 0 && this.head.speed === 0) this.startedAt = this.movingSince = Date.now();
+    this.head = withSpeed(this.head, speed, Date.now());
+  }
+
+  seek(positionSec: number): void {
+    this.movingSince = Date.now();
+    this.head = afterSeek(this.head, positionSec, this.movingSince);
+    this.moved = true;
+  }
+
+  report(positionSec: number): void {
+    const now = Date.now();
+    const { durationSec } = this.session;
+    const lackedSec = secondsToComplete(durationSec) - playedSeconds(this.head.played);
+    this.moved ||= positionSec !== this.head.positionSec;
+    this.head = afterReport(this.head, positionSec, now);
+    if (!this.completion && isComplete(this.head.played, durationSec)) {
+      // A locked phone may report only next morning. The class still belongs to last night.
+      this.complete(new Date(Math.min(now, this.movingSince + lackedSec * 1000)));
+    }
+    this.movingSince = now;
+    if (now - this.savedAt >= SAVE_EVERY_MS) this.save(now - this.sentAt >= SEND_EVERY_MS);
+  }
+
+  /** Writes what has changed to disk and, unless told not to, to the server. */
+  save(send = true): void {
+    this.savedAt = Date.now();
+    if (this.completion && this.minutes > this.completion.minutes && send) {
+      this.completion = { ...this.completion, minutes: this.minutes, playedOn: true };
+      void queueCompletion(this.completion);
+    } else if (!this.completion && this.moved) {
+      // Only after a move: a player left paused must not outrank later progress on another device.
+      this.moved = false;
+      savePlaythrough(this.session.id, this.head);
+    }
+    if (!send) return;
+    this.sentAt = this.savedAt;
+    void sendPractice();
+  }
+
+  private complete(at: Date): void {
+    this.completion = completionOf(this.session, at, this.minutes);
+    void queueCompletion(this.completion).then(this.onCompleted).then(sendPractice);
+  }
+}

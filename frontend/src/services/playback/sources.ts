@@ -1,0 +1,64 @@
+import { UnreachableError } from '@respite/core/api/error';
+import { catalogApi } from '@respite/core/catalog/catalog-api';
+import type { Cue, Session } from '@respite/core/catalog/entities';
+import { practiceApi, type Playthrough } from '@respite/core/practice/api';
+import { isComplete } from '@respite/core/practice/played-time';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { files } from '../../device/files';
+import { store } from '../../store';
+import { api } from '../api';
+import { downloadOf, removeStored, storedCaptions, withStoredPictures } from '../downloads/stored';
+
+export type Start = Pick<Playthrough, 'positionSec' | 'played'>;
+
+/** A poor connection must not hold up a class that is already on the device. */
+const POSITION_WAIT_MS = 1500;
+
+export async function streamOf({ id }: Session): Promise<string> {
+  if (!onlineManager.isOnline()) throw new UnreachableError();
+  return (await api.call(catalogApi.media, { params: { id } })).url;
+}
+
+/** The download if there is one, and otherwise a signed link. */
+export async function sourceOf(session: Session): Promise<{ uri: string; session: Session }> {
+  const { downloads } = store.getState().player;
+  // Offline, a recording that has since been replaced is better than none.
+  const download = onlineManager.isOnline()
+    ? downloadOf(downloads, session)
+    : downloads[session.id];
+  if (download) {
+    const uri = await files.uriOf(download.localPath);
+    if (uri) return { uri, session: await withStoredPictures(download) };
+    await removeStored([session.id]);
+  }
+  return { uri: await streamOf(session), session };
+}
+
+async function serverPlaythrough(id: string): Promise<Playthrough | null> {
+  if (!onlineManager.isOnline()) return null;
+  const signal = AbortSignal.timeout(POSITION_WAIT_MS);
+  const answer = await api.call(practiceApi.position, { params: { id }, signal }).catch(() => null);
+  return answer?.playthrough ?? null;
+}
+
+/** The newest playthrough, from this device or another, even when that is a rewind. */
+export async function startOf({ id, durationSec }: Session): Promise<Start> {
+  const theirs = await serverPlaythrough(id);
+  const ours = store.getState().player.playthroughs[id];
+  const newest = theirs && theirs.updatedAt > (ours?.updatedAt ?? '') ? theirs : ours;
+  const canGoOn =
+    newest && newest.positionSec < durationSec - 1 && !isComplete(newest.played, durationSec);
+  return canGoOn ? newest : { positionSec: 0, played: [] };
+}
+
+export function useCaptions(session: Session): Cue[] | undefined {
+  const { id, mediaKey } = session;
+  return useQuery({
+    queryKey: ['captions', id, mediaKey],
+    networkMode: 'offlineFirst',
+    queryFn: async () =>
+      downloadOf(store.getState().player.downloads, session)
+        ? storedCaptions(session)
+        : (await api.call(catalogApi.captions, { params: { id } })).items,
+  }).data;
+}
