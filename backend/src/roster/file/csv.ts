@@ -6,12 +6,14 @@ import { countAddresses } from './address';
 import { addRow, MAX_COLUMNS, TOP_ROWS, unreadable, type Row } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const CHUNK_BYTES = 32 * 1024;
+const SAMPLE_BYTES = 32 * 1024;
+const CHUNK_BYTES = 8 * 1024;
 const DIALECT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
   ltrim: true,
+  skip_empty_lines: true,
   ignore_last_delimiters: MAX_COLUMNS,
 };
 
@@ -58,18 +60,18 @@ export async function readCsv(file: Buffer): Promise<Row[]> {
   if (bytes.includes(0)) throw unreadable('This is not a CSV or .xlsx file.');
 
   const rows: Row[] = [];
-  let number = 0;
   const parser = parse({
     ...DIALECT,
-    delimiter: separatorOf(bytes.subarray(0, CHUNK_BYTES)),
+    delimiter: separatorOf(bytes.subarray(0, SAMPLE_BYTES)),
     on_record(cells: string[]) {
-      if (cells.some(swallowsRows)) throw openQuote(number + 1);
-      addRow(rows, ++number, cells);
+      if (cells.some(swallowsRows)) throw openQuote(rowsRead());
+      addRow(rows, rowsRead(), cells);
       return null;
     },
   });
+  const rowsRead = (): number => parser.info.records + parser.info.empty_lines;
   await pipeline(chunksOf(bytes), parser.resume()).catch((error: unknown) => {
-    throw error instanceof CsvError ? openQuote(number + 1) : error;
+    throw error instanceof CsvError ? openQuote(rowsRead() + 1) : error;
   });
   return rows;
 }

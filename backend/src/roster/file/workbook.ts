@@ -26,7 +26,7 @@ const damaged = (): Error =>
 
 const tooBig = (): Error =>
   tooLarge(
-    'This workbook is over 10 MB once unpacked. Delete the columns and sheets that are not needed, or save it as “CSV UTF-8”.',
+    'This workbook is over 10 MB once unpacked. Delete the columns, sheets and stray cells that are not needed, or save it as “CSV UTF-8”.',
   );
 
 function unpackedSize(file: Buffer): number {
@@ -62,6 +62,16 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
   }
 }
 
+const noop = (): void => undefined;
+let turn = Promise.resolve();
+
+/** One workbook at a time, so that the thread's limit is also the server's. */
+function readInTurn(file: Buffer): Promise<Sheet[]> {
+  const reading = turn.then(() => readSheets(file));
+  turn = reading.then(noop, noop);
+  return reading;
+}
+
 export const isZip = (file: Buffer): boolean => file.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 /**
@@ -70,7 +80,7 @@ export const isZip = (file: Buffer): boolean => file.toString('latin1', 0, 4) ==
  */
 export async function readWorkbook(file: Buffer): Promise<Row[]> {
   if (unpackedSize(file) > MAX_ROSTER_BYTES) throw tooBig();
-  const sheets = await readSheets(file);
+  const sheets = await readInTurn(file);
   const firstWith = (addresses: number): Sheet | undefined =>
     sheets.find(
       (sheet) => countAddresses(sheet.slice(0, TOP_ROWS).map(([, cells]) => cells)) >= addresses,
