@@ -1,6 +1,10 @@
 import type { Role } from '@respite/core/accounts/user';
 import {
   IconBuilding,
+  IconListNumbers,
+  IconPlayerPlay,
+  IconUserStar,
+  IconYoga,
   IconHistory,
   IconMailExclamation,
   IconShieldCheck,
@@ -16,6 +20,11 @@ import { ChallengesPage } from '../pages/challenges/ChallengesPage';
 import { AdminsPage } from '../pages/companies/AdminsPage';
 import { CompaniesPage } from '../pages/companies/CompaniesPage';
 import { CompanyPage } from '../pages/companies/CompanyPage';
+import { ExpertsPage } from '../pages/editor/ExpertsPage';
+import { ProgramsPage } from '../pages/editor/ProgramsPage';
+import { SessionPage } from '../pages/editor/session/SessionPage';
+import { SessionsPage } from '../pages/editor/SessionsPage';
+import { ThemesPage } from '../pages/editor/ThemesPage';
 import { ImportPage } from '../pages/import/ImportPage';
 import { RosterPage } from '../pages/roster/RosterPage';
 import { TeamsPage } from '../pages/roster/TeamsPage';
@@ -40,6 +49,13 @@ export const SECTIONS: Partial<Record<Role, [Section, ...Section[]]>> = {
     { path: '/challenges', Page: ChallengesPage, link: ['Challenges', IconTrophy] },
     { path: '/admins', Page: AdminsPage, link: ['Admins', IconShieldCheck] },
     audit,
+  ],
+  editor: [
+    { path: '/sessions', Page: SessionsPage, link: ['Sessions', IconPlayerPlay] },
+    { path: '/sessions/:id', Page: SessionPage },
+    { path: '/programs', Page: ProgramsPage, link: ['Programs', IconListNumbers] },
+    { path: '/themes', Page: ThemesPage, link: ['Yoga themes', IconYoga] },
+    { path: '/experts', Page: ExpertsPage, link: ['Experts', IconUserStar] },
   ],
   operator: [
     { path: '/companies', Page: CompaniesPage, link: ['Companies', IconBuilding] },

@@ -1,0 +1,77 @@
+import { Badge, Group } from '@mantine/core';
+import type { Kind } from '@respite/core/editor/editor-api';
+import type { ReactNode } from 'react';
+import { useAction } from '../../api/hooks';
+import { DataTable } from '../../components/DataTable';
+import { Named } from '../../components/Named';
+import { RowMenu } from '../../components/RowMenu';
+import { PUBLISHED, UNPUBLISHED, useDelete } from './items';
+import { Thumbnail } from './Thumbnail';
+
+export interface ItemRow {
+  id: string;
+  name: string;
+  notes: (string | false | null)[];
+  pictureUrl: string | null;
+  edit: () => void;
+  publishing?: { published: boolean; set: (published: boolean) => Promise<unknown> };
+  /** Members may have practised it. */
+  permanent?: boolean;
+}
+
+function ItemMenu({ kind, row }: { kind: Kind; row: ItemRow }): ReactNode {
+  const { id, name, edit, publishing, permanent } = row;
+  const askToDelete = useDelete(kind);
+  const toggle = useAction(
+    async () => publishing?.set(!publishing.published),
+    publishing?.published ? UNPUBLISHED : PUBLISHED,
+  );
+  return (
+    <RowMenu
+      name={name}
+      choices={[
+        { label: 'Edit', run: edit },
+        publishing !== undefined && {
+          label: publishing.published ? 'Unpublish' : 'Publish',
+          run: () => toggle.mutate(),
+        },
+        !permanent && { label: 'Delete', danger: true, run: () => askToDelete(id, name) },
+      ]}
+    />
+  );
+}
+
+export function ItemTable({
+  kind,
+  rows,
+  empty,
+}: {
+  kind: Kind;
+  rows: ItemRow[];
+  empty: ReactNode;
+}): ReactNode {
+  return (
+    <DataTable
+      label={`${kind}s`}
+      rows={rows}
+      empty={empty}
+      columns={[
+        {
+          heading: 'Name',
+          cell: ({ name, notes, pictureUrl, publishing, edit }) => (
+            <Group gap="sm" wrap="nowrap">
+              <Thumbnail url={pictureUrl} />
+              <Named name={name} notes={notes} onClick={edit} />
+              {publishing?.published === false && (
+                <Badge color="warning" ml="auto">
+                  Draft
+                </Badge>
+              )}
+            </Group>
+          ),
+        },
+        { heading: 'Actions', kind: 'actions', cell: (row) => <ItemMenu kind={kind} row={row} /> },
+      ]}
+    />
+  );
+}
