@@ -13,7 +13,8 @@ export function saveItem<K extends Kind>(
 ): Promise<unknown> {
   const { create, update } = editableApi[kind as Kind];
   const { id } = item;
-  const body = item as Draft<Kind>;
+  // The signature ties the item to its kind, which the compiler cannot follow through the lookup.
+  const body = item as never;
   return id ? api.call(update, { params: { id }, body }) : api.call(create, { body });
 }
 
