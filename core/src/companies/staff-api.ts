@@ -16,8 +16,10 @@ export type StaffMember = Wire<typeof staffMember>;
 
 const failedMail = z.object({
   id,
-  to: z.string(),
-  error: z.string(),
+  /** Only for invitations: whom any other mail is for would show who has joined. */
+  to: z.string().nullable(),
+  error: z.string().nullable(),
+  retrying: z.boolean(),
   createdAt: instant,
 });
 

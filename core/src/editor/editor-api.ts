@@ -113,7 +113,7 @@ export const editorApi = {
     summary: 'Take in a cover, a photo or a picture of a pose',
     access,
     uploadLimit: MAX_PICTURE_BYTES,
-    reply: z.object({ key: z.string(), url: z.string() }),
+    reply: z.object({ key: z.string(), url }),
     status: 201,
   }),
   readCaptions: endpoint({

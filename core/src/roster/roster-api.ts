@@ -5,7 +5,7 @@ import { MAX_ROSTER_BYTES, MAX_ROSTER_ROWS } from './limits';
 
 export const teamName = text(100).overwrite((name) => name.normalize().replace(/\s+/g, ' '));
 
-const TOO_MANY = 'A roster holds at most 50,000 people.';
+const TOO_MANY = 'Send at most 50,000 people at once.';
 
 const person = z.object({ email, team: teamName.nullish() });
 export type Person = z.output<typeof person>;
@@ -95,6 +95,7 @@ export const rosterApi = {
     summary: 'List people and invite whoever is new. No team keeps theirs; null clears it',
     access: ['admin'],
     body: z.object({ people: z.array(person).max(MAX_ROSTER_ROWS, TOO_MANY) }),
+    bodyLimit: 2 * MAX_ROSTER_BYTES,
     reply: z.object({ added: z.int(), moved: z.int() }),
   }),
   remove: endpoint({
@@ -113,6 +114,7 @@ export const rosterApi = {
       ids: z.array(id).min(1).max(MAX_ROSTER_ROWS, TOO_MANY),
       confirmCount: z.int().min(0).max(MAX_ROSTER_ROWS).optional(),
     }),
+    bodyLimit: MAX_ROSTER_BYTES,
   }),
   resend: endpoint({
     method: 'POST',

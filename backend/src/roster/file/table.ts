@@ -18,7 +18,7 @@ export const unreadable = (message: string, field?: string): ApiError =>
 export const tooLarge = (message: string): ApiError => new ApiError(413, 'too_large', message);
 
 export const tooManyRows = (): ApiError =>
-  tooLarge('This file has more than 50,000 rows, which is the most that a roster holds.');
+  tooLarge('This file has more than 50,000 rows. Split it, and import each part.');
 
 /** Zero-width and direction marks come along when addresses are copied from mail or web pages. */
 const tidy = (cell: string): string => cell.replace(/[\u200b\u200e\u200f\ufeff]/g, '').trim();

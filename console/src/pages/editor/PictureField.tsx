@@ -15,7 +15,7 @@ interface Props {
 export function PictureField({ form, path, noun }: Props): ReactNode {
   const key = form.getInputProps(`${path}Key`);
   const url = form.getInputProps(`${path}Url`);
-  const set = (picture?: { key: string; url: string }): void => {
+  const set = (picture?: { key: string; url: string | null }): void => {
     key.onChange(picture?.key ?? null);
     url.onChange(picture?.url ?? null);
   };

@@ -31,7 +31,15 @@ export function FailedMailPage(): ReactNode {
                 />
               }
               columns={[
-                { heading: 'To', cell: ({ to, error }) => <Named name={to} notes={[error]} /> },
+                {
+                  heading: 'To',
+                  cell: ({ to, error, retrying }) => (
+                    <Named
+                      name={to ?? 'Not an invitation, so private'}
+                      notes={[retrying ? 'Still trying' : 'Refused for good', error]}
+                    />
+                  ),
+                },
                 { heading: 'Queued', cell: ({ createdAt }) => dateAndTime(createdAt) },
               ]}
             />
