@@ -62,7 +62,8 @@ export function useAppointment(id: string): UseQueryResult<AppointmentDetail> {
     queryKey: ['appointments', 'detail', id],
     queryFn: () => withClock(api.call(appointmentApi.get, { params: { id } })),
     // The saved list shows it at once, and offline.
-    placeholderData() {
+    initialDataUpdatedAt: 0,
+    initialData() {
       const saved = queryClient.getQueryData<Appointment[]>(OWN)?.find((own) => own.id === id);
       return saved && { ...saved, earlierSlot: null };
     },

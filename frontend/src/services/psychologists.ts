@@ -2,7 +2,6 @@ import { psychologistApi, type Psychologist } from '@respite/core/booking/psycho
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { allPages } from './allPages';
 import { api } from './api';
-import { withClock } from './serverClock';
 
 // Slots also leave and enter the booking window as time passes, which no event announces.
 const fresh = { staleTime: 0, refetchInterval: 60_000 };
@@ -10,8 +9,7 @@ const fresh = { staleTime: 0, refetchInterval: 60_000 };
 export function usePsychologists(): UseQueryResult<Psychologist[]> {
   return useQuery({
     queryKey: ['psychologists'],
-    queryFn: () =>
-      withClock(allPages((cursor) => api.call(psychologistApi.list, { query: { cursor } }))),
+    queryFn: () => allPages((cursor) => api.call(psychologistApi.list, { query: { cursor } })),
     ...fresh,
   });
 }

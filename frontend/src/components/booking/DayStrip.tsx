@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { fullDay } from './wording';
 
-const WIDE_DAY = 54;
+const WIDE_DAY = 50;
 const GAP = 6;
 
 interface Props {

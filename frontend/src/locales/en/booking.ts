@@ -104,8 +104,8 @@ export const booking = {
   },
   consequence: {
     early: 'Your time on {{when}} will be freed for someone else.',
-    late: 'Your time on {{when}} is less than 24 hours away. Giving it up is noted as a late cancellation, and it stays closed until the psychologist reopens it.',
-    reopens: 'The time that you cancelled late before, {{when}}, will reopen.',
+    late: '{{when}} is under 24 hours away, so giving it up is noted as a late cancellation and the slot stays closed.',
+    reopens: 'The one you cancelled late before, {{when}}, will reopen.',
   },
   cancel: {
     row: 'Cancel appointment',

@@ -68,6 +68,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           control={control}
           name="bio"
           multiline
+          style={{ minHeight: 168 }}
           label={t('profile.bio')}
           hint={t('profile.bioHint', { length: watch('bio').length, limit: MAX_BIO_LENGTH })}
         />

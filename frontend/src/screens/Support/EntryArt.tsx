@@ -5,16 +5,13 @@ import { Gradient } from '../../device/Gradient';
 import { covers, radius, useTheme } from '../../theme';
 
 const SIZE = 84;
-const [violet, rose = violet] = covers;
+const [violet] = covers;
+const pastel = covers.at(-1) ?? violet;
 
 function Bubbles({ paper, ink }: { paper: string; ink: string }): ReactNode {
   return (
     <>
-      <Path
-        d="M24 17h22a11 11 0 0 1 0 22H13V28a11 11 0 0 1 11-11z"
-        fill={paper}
-        fillOpacity={0.5}
-      />
+      <Path d="M24 17h22a11 11 0 0 1 0 22H13V28a11 11 0 0 1 11-11z" fill={ink} />
       <Path d="M23 25h22M23 31h13" stroke={paper} strokeWidth={3} strokeLinecap="round" />
       <Path d="M37 43h22a12 12 0 0 1 12 12v12H37a12 12 0 0 1 0-24z" fill={paper} />
       <Path
@@ -42,11 +39,11 @@ function Frames({ paper, ink }: { paper: string; ink: string }): ReactNode {
 
 export function EntryArt({ kind }: { kind: 'chat' | 'call' }): ReactNode {
   const paper = useTheme().colors.white;
-  const [Drawing, pair] = kind === 'chat' ? [Bubbles, rose] : [Frames, violet];
+  const [Drawing, pair] = kind === 'chat' ? [Bubbles, pastel] : [Frames, violet];
   return (
     <Gradient aria-hidden colors={pair} style={styles.tile}>
       <Svg width={SIZE} height={SIZE}>
-        <Drawing paper={paper} ink={pair[1]} />
+        <Drawing paper={paper} ink={violet[1]} />
       </Svg>
     </Gradient>
   );

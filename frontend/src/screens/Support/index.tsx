@@ -7,11 +7,13 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { navigate } from '../../navigation/navigate';
+import { useUser } from '../../services/account';
 import { refreshBooking } from '../../services/appointments';
 import { EntryCard } from './EntryCard';
 
 export default function Support(): ReactNode {
   const { t } = useTranslation('booking');
+  const { careSealed } = useUser();
   const unread = useUnreadCount();
   return (
     <Screen title={t('support.title')} subtitle={t('support.private')} onRefresh={refreshBooking}>
@@ -30,14 +32,6 @@ export default function Support(): ReactNode {
           detail={t('support.bookDetail')}
           onPress={() => navigate('Psychologists')}
         />
-        <MenuGroup>
-          <MenuRow
-            icon="history"
-            title={t('past.title')}
-            onPress={() => navigate('PastAppointments')}
-          />
-        </MenuGroup>
-        <RecoveryOffer />
       </CareGate>
       <MenuGroup>
         <MenuRow
@@ -47,7 +41,13 @@ export default function Support(): ReactNode {
           detail={t('support.emergencyDetail')}
           onPress={() => navigate('Emergency')}
         />
+        <MenuRow
+          icon="history"
+          title={t('past.title')}
+          onPress={() => navigate('PastAppointments')}
+        />
       </MenuGroup>
+      {!careSealed && <RecoveryOffer />}
     </Screen>
   );
 }
