@@ -12,7 +12,13 @@
   src: url('pretendard/dist/web/static/woff2-subset/Pretendard-SemiBold.subset.woff2');
 }
 
+/* The build rewrites light-dark() for older browsers, and needs both schemes named here. */
+:root[data-mantine-color-scheme='dark'] {
+  color-scheme: dark;
+}
+
 :root {
+  color-scheme: light;
   --page: light-dark(#f8f8f8, #121212);
   --inset: light-dark(#f3f3f3, #1e1e1e);
   --card: light-dark(#fefefe, #262626);
@@ -45,10 +51,16 @@ h1:focus {
   outline: none;
 }
 
+.mantine-Checkbox-input:not(:checked),
 .mantine-Input-wrapper:not([data-error]) .mantine-Input-input:not(:focus-within) {
   border-color: var(--outline);
 }
 
 .mantine-Input-input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd-focus);
+}
+
+.mantine-Chip-label {
+  height: 44px;
+  font-weight: 600;
 }

@@ -12,7 +12,8 @@ const mix = (colour: string, percent: number, other: string): string =>
   `color-mix(in srgb, ${colour} ${percent}%, ${other})`;
 
 const variantColorResolver: VariantColorsResolver = ({ color, variant }) => {
-  const tone = `var(--${color ?? 'brand'})`;
+  // Mantine's own parts ask for its greys.
+  const tone = `var(--${color ?? 'brand'}, var(--secondary))`;
   const border = '1px solid transparent';
   const strong = mix(tone, 85, 'var(--text)');
   if (variant === 'filled') {
@@ -67,15 +68,18 @@ export const theme = createTheme({
     Badge: withProps({ variant: 'light', tt: 'none', size: 'lg', fw: 600, miw: 'max-content' }),
     Button: withProps({ size: 'md', h: 44, fz: 15 }),
     Checkbox: withProps({ size: 'md', radius: 6, iconColor: 'var(--on-fill)' }),
+    Fieldset: { styles: { root: { background: 'none' }, legend: { fontWeight: 600 } } },
     Input: { styles: { input: { minHeight: 44, backgroundColor: 'var(--inset)' } } },
     InputWrapper: { styles: { label: { fontSize: 14 }, description: { fontSize: 13 } } },
     Modal: withProps({
       centered: true,
       radius: 20,
       padding: 'lg',
+      attributes: { header: { role: 'none' } },
       closeButtonProps: { 'aria-label': 'Close', size: 44 },
       styles: { title: { fontSize: 19, fontWeight: 700, overflowWrap: 'anywhere' } },
     }),
+    NavLink: withProps({ variant: 'light' }),
     Notification: withProps({ closeButtonProps: { 'aria-label': 'Dismiss' } }),
     Table: withProps({ verticalSpacing: 'xs', borderColor: 'var(--border)', fz: 15 }),
     NativeSelect: field,
