@@ -11,8 +11,10 @@ export const player = {
   open: 'Open player: {{title}}',
   left: '{{time}} left',
   buffering: 'Loading…',
-  paused: 'Paused',
-  completed: 'Counted for today',
+  nowPlaying: 'Now playing',
+  landscape: 'Full screen',
+  showControls: 'Show controls',
+  completed: 'Session completed',
   startOver: 'Start over',
   duringCall: 'Classes can play once your call has ended.',
   pose: {
@@ -20,7 +22,6 @@ export const player = {
     next: 'Next pose',
     count: 'Pose {{number}} of {{total}}',
     upNext: 'Up next',
-    last: 'This is the last one',
     timeLeft: 'Time left in this pose',
     easier: 'Easier: {{option}}',
   },
@@ -40,6 +41,10 @@ export const player = {
     unreachable: {
       title: "We can't reach the server",
       message: 'Your place is kept. Check your connection and try again.',
+    },
+    interrupted: {
+      title: 'Playback was interrupted',
+      message: 'Your place is kept.',
     },
     withdrawn: {
       title: 'This session is no longer available',

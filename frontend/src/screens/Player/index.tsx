@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
-import { expanded } from '../../components/player/expanded';
+import { expanded, heldLandscape } from '../../components/player/expanded';
 import { goBack } from '../../navigation/navigate';
 import { useNowPlaying } from '../../services/playback/nowPlaying';
 import { themes } from '../../theme';
@@ -15,6 +15,8 @@ export default function Player(): ReactNode {
   const focused = useIsFocused();
   const mediaType = useNowPlaying()?.session.mediaType;
 
+  const sideways = heldLandscape.useValue() ? 'landscape' : 'all';
+
   useLayoutEffect(() => {
     expanded.set(focused);
     return () => expanded.set(false);
@@ -24,11 +26,10 @@ export default function Player(): ReactNode {
     if (!mediaType && focused) return goBack();
     const isVideo = mediaType === 'video';
     navigation.setOptions({
-      orientation: isVideo ? 'all' : 'portrait_up',
-      statusBarHidden: isVideo,
+      orientation: isVideo ? sideways : 'portrait_up',
       autoHideHomeIndicator: isVideo,
     });
-  }, [navigation, mediaType, focused]);
+  }, [navigation, mediaType, focused, sideways]);
 
   return <View style={{ flex: 1, backgroundColor: themes.dark.colors.page }} />;
 }

@@ -33,6 +33,7 @@ export class Playback {
   private buffering = true;
   private wanted = true;
   private reloads = 0;
+  private atEnd = false;
   private closed = false;
 
   constructor(session: Session, observer: Observer) {
@@ -56,7 +57,7 @@ export class Playback {
     onSpeed: (speed) => {
       this.tracker?.setSpeed((this.speed = speed));
       if (speed > 0) this.wanted = true;
-      else void this.reconcile().then(() => this.tracker?.save());
+      else void this.catchUp();
       this.settle();
     },
     onBuffering: (buffering) => {
@@ -83,13 +84,14 @@ export class Playback {
   }
 
   canGoOn({ id }: Session): boolean {
-    return id === this.state.session.id && this.state.status !== 'ended';
+    return id === this.state.session.id && !this.atEnd;
   }
 
   play(): void {
     this.wanted = true;
     if (this.state.sleepAt && this.state.sleepAt <= Date.now()) this.setSleepTimer(null);
-    if (this.state.status === 'ended') {
+    if (this.atEnd) {
+      this.atEnd = false;
       this.update({ status: 'paused' });
       this.seek(this.tracker?.firstGapSec ?? 0);
     }
@@ -129,7 +131,8 @@ export class Playback {
     if (positionSec != null) this.report(positionSec);
   }
 
-  save(): void {
+  async catchUp(): Promise<void> {
+    await this.reconcile();
     this.tracker?.save();
   }
 
@@ -141,7 +144,7 @@ export class Playback {
   }
 
   private report(positionSec: number): void {
-    if (this.closed || this.state.status === 'ended' || this.state.status === 'failed') return;
+    if (this.closed || this.atEnd || this.state.status === 'failed') return;
     this.checkSleepTimer();
     const isNear = (sec: number | null): boolean => sec !== null && Math.abs(positionSec - sec) < 1;
     if (isNear(this.leftSec) && !isNear(this.positionSec)) return;
@@ -169,19 +172,21 @@ export class Playback {
     const repeats = this.state.sleepAt !== null;
     this.report(this.state.session.durationSec);
     if (repeats) return;
+    this.atEnd = true;
     this.tracker?.setSpeed(0);
     this.tracker?.seek(this.tracker.firstGapSec);
     this.tracker?.save();
-    this.update({ status: 'ended' });
+    // The finish waits for the completion to reach the disk, or it would first say "skipped".
+    void this.tracker?.stored.then(() => this.update({ status: 'ended' }));
   }
 
   /** An expired link and a dropped connection look alike, and a fresh link mends both. */
   private async recover(): Promise<void> {
-    await this.reconcile();
+    const wasRunning = isRunning(this.state);
+    await this.catchUp();
     this.tracker?.setSpeed((this.speed = 0));
-    this.tracker?.save();
     // Loading again would start a paused player by itself.
-    if (isRunning(this.state) && this.reloads++ < MAX_RELOADS) return this.reload();
+    if (wasRunning && this.reloads++ < MAX_RELOADS) return this.reload();
     this.update({ status: 'failed', failure: this.reloads > MAX_RELOADS ? 'unplayable' : null });
   }
 

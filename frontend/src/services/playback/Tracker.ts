@@ -21,6 +21,8 @@ const SEND_EVERY_MS = 30_000;
 
 /** Turns one playthrough's reports into a saved position and, once, a completion. */
 export class Tracker {
+  /** Settles once any completion is on disk. */
+  stored = Promise.resolve();
   private readonly session: Session;
   private readonly onCompleted: () => void;
   private head: Playhead;
@@ -98,6 +100,7 @@ export class Tracker {
 
   private complete(at: Date): void {
     this.completion = completionOf(this.session, at, this.minutes);
-    void queueCompletion(this.completion).then(this.onCompleted).then(sendPractice);
+    this.stored = queueCompletion(this.completion).then(this.onCompleted);
+    void this.stored.then(sendPractice);
   }
 }

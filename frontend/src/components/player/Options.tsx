@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { formatTime } from '../../device/locale';
+import type { NowPlaying } from '../../services/playback/nowPlaying';
+import { SLEEP_TIMER_MINUTES } from '../../services/playback/sleepTimer';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { captionsToggled } from '../../store/player';
+import { Button, IconButton } from '../Button';
+import { MenuGroup, MenuRow } from '../Menu';
+import { Sheet } from '../Sheet';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+import { heldLandscape } from './expanded';
+
+function SleepTimer({ now: { playback, sleepAt } }: { now: NowPlaying }): ReactNode {
+  const { t } = useTranslation('player', { keyPrefix: 'sleep' });
+  const [choosing, setChoosing] = useState(false);
+  const choose = (minutes: number | null) => () => {
+    playback.setSleepTimer(minutes);
+    setChoosing(false);
+  };
+  return (
+    <>
+      <Button
+        variant={sleepAt ? 'text' : 'quiet'}
+        icon="timer-outline"
+        label={sleepAt ? t('until', { time: formatTime(sleepAt) }) : t('timer')}
+        onPress={() => setChoosing(true)}
+      />
+      <Sheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('timer')}
+        footer={sleepAt ? <Button variant="text" label={t('off')} onPress={choose(null)} /> : null}
+      >
+        <Text color="secondary">{t('explanation')}</Text>
+        <MenuGroup>
+          {SLEEP_TIMER_MINUTES.map((count) => (
+            <MenuRow
+              key={count}
+              title={t('minutes', { count })}
+              value={formatTime(Date.now() + count * 60_000)}
+              onPress={choose(count)}
+            />
+          ))}
+        </MenuGroup>
+      </Sheet>
+    </>
+  );
+}
+
+export function Options({ now }: { now: NowPlaying }): ReactNode {
+  const { t } = useTranslation('player');
+  const dispatch = useAppDispatch();
+  const captionsOn = useAppSelector((state) => state.player.captionsOn);
+  const held = heldLandscape.useValue();
+  const { session, playback, first } = now;
+  return (
+    <Row justify="center" gap="sm" wrap>
+      {session.category === 'sleep' && <SleepTimer now={now} />}
+      {first?.startSec ? (
+        <IconButton
+          icon="restart"
+          color="secondary"
+          label={t('startOver')}
+          onPress={() => playback.seek(0)}
+        />
+      ) : null}
+      {session.hasCaptions && (
+        <IconButton
+          role="switch"
+          aria-checked={captionsOn}
+          icon={captionsOn ? 'closed-caption' : 'closed-caption-outline'}
+          color={captionsOn ? 'brand' : 'secondary'}
+          label={t('captions')}
+          onPress={() => dispatch(captionsToggled())}
+        />
+      )}
+      {session.mediaType === 'video' && Platform.OS !== 'web' && (
+        <IconButton
+          role="switch"
+          aria-checked={Boolean(held)}
+          icon={held ? 'fullscreen-exit' : 'fullscreen'}
+          color="secondary"
+          label={t('landscape')}
+          onPress={() => heldLandscape.set(!held)}
+        />
+      )}
+    </Row>
+  );
+}

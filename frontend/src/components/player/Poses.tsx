@@ -1,0 +1,90 @@
+import type { Session } from '@respite/core/catalog/entities';
+import { poseAt } from '@respite/core/practice/poses';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Picture } from '../../device/Picture';
+import { usePosition } from '../../services/playback/nowPlaying';
+import { alpha, makeStyles, radius, space, themes } from '../../theme';
+import { Card } from '../Card';
+import { ProgressRing } from '../Progress';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { formatClock } from './clock';
+
+interface Props {
+  session: Session;
+  /** Small, for a corner of the picture. */
+  over?: boolean;
+}
+
+export function CurrentPose({ session, over }: Props): ReactNode {
+  const { t } = useTranslation('player', { keyPrefix: 'pose' });
+  const styles = useStyles();
+  const pose = poseAt(session, usePosition());
+  if (!pose) return null;
+  const { number, current, leftSec, lengthSec } = pose;
+  return (
+    <Column gap="sm" style={over && styles.corner}>
+      <Row gap={over ? 'sm' : 'lg'}>
+        <ProgressRing value={leftSec / lengthSec} label={t('timeLeft')} size={over ? 52 : 76}>
+          <Text variant={over ? 'chip' : 'h3'} maxFontSizeMultiplier={1.2} style={styles.figures}>
+            {formatClock(Math.ceil(leftSec))}
+          </Text>
+        </ProgressRing>
+        <Column gap="none" grow>
+          <Text variant={over ? 'micro' : 'chip'} color="brand">
+            {t('count', { number, total: session.chapters.length })}
+          </Text>
+          <Text variant={over ? 'label' : 'h2'} heading={2} numberOfLines={3}>
+            {current.title}
+          </Text>
+        </Column>
+      </Row>
+      {current.easier && !over ? (
+        <Text variant="small" color="secondary">
+          {t('easier', { option: current.easier })}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export function NextPose({ session, over }: Props): ReactNode {
+  const { t } = useTranslation('player', { keyPrefix: 'pose' });
+  const styles = useStyles();
+  const next = poseAt(session, usePosition())?.next;
+  if (!next) return null;
+  return (
+    <Card style={[styles.next, over && styles.corner]}>
+      {next.pictureUrl ? (
+        <Picture uri={next.pictureUrl} fit="contain" style={styles.picture} />
+      ) : null}
+      <Column gap="none" grow>
+        <Text variant="micro" color="secondary">
+          {t('upNext')}
+        </Text>
+        <Text variant="label" numberOfLines={2}>
+          {next.title}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  corner: {
+    width: 216,
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: alpha(colors.page, 0.88),
+  },
+  next: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  // The figure is drawn for a light ground.
+  picture: {
+    width: 68,
+    height: 52,
+    borderRadius: radius.field,
+    backgroundColor: themes.light.tints.brand,
+  },
+  figures: { fontVariant: ['tabular-nums'] },
+}));

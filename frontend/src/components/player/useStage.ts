@@ -1,0 +1,35 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius, space } from '../../theme';
+
+export const TOP_BAR_HEIGHT = 56;
+
+interface Stage {
+  /** The picture fills the window, and the controls lie over it. */
+  wide: boolean;
+  /** Where the picture is. It cannot sit in the layout, so the layout leaves it this room. */
+  frame: ViewStyle;
+  /** Keeps controls clear of notches and bars. */
+  safeArea: ViewStyle;
+}
+
+export function useStage(): Stage {
+  const window = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+  if (window.width > window.height) return { wide: true, frame: { inset: 0 }, safeArea };
+  const width = Math.min(window.width - 2 * space.sm, layout.maxWidth);
+  const frame = {
+    top: top + TOP_BAR_HEIGHT,
+    left: (window.width - width) / 2,
+    width,
+    height: (width * 9) / 16,
+    borderRadius: radius.cover,
+  };
+  return { wide: false, frame, safeArea };
+}
