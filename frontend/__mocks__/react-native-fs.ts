@@ -55,8 +55,9 @@ export default {
       .filter((path) => path.startsWith(`${folder}/`))
       .map((path) => path.slice(folder.length + 1)),
   async unlink(path: string) {
-    read(path);
-    disk.files.delete(path);
+    if (!disk.folders.delete(path)) read(path);
+    for (const file of disk.files.keys())
+      if (`${file}/`.startsWith(`${path}/`)) disk.files.delete(file);
   },
   async moveFile(from: string, to: string) {
     if (Platform.OS === 'ios' && disk.files.has(to)) throw new Error('The item already exists.');

@@ -9,7 +9,7 @@ import { ProgressBar } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { formatClock } from './clock';
+import { formatClock } from '../formatClock';
 import { expanded } from './expanded';
 import { CloseButton } from './TopBar';
 import { PlayPause } from './Transport';

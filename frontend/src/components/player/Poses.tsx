@@ -9,7 +9,7 @@ import { Card } from '../Card';
 import { ProgressRing } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { formatClock } from './clock';
+import { formatClock } from '../formatClock';
 
 interface Props {
   session: Session;

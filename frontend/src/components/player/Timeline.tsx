@@ -1,12 +1,12 @@
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { type NowPlaying, usePosition } from '../../services/playback/nowPlaying';
 import { alpha, layout, makeStyles, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
-import { formatClock } from './clock';
+import { formatClock } from '../formatClock';
 import { SKIP_SEC } from './Transport';
 
 const THUMB_SIZE = 16;
@@ -38,9 +38,7 @@ export function Timeline({ now: { session, playback } }: { now: NowPlaying }): R
         aria-valuetext={t('positionOf', times)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && {
-          onKeyDown: ({ key }: { key?: string }) => step(key ?? ''),
-        })}
+        onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
       >
         <View aria-hidden>
           <Slider
