@@ -50,7 +50,7 @@ function SleepTimer({ now: { playback, sleepAt } }: { now: NowPlaying }): ReactN
   );
 }
 
-export function Options({ now }: { now: NowPlaying }): ReactNode {
+export function Options({ now, compact }: { now: NowPlaying; compact?: boolean }): ReactNode {
   const { t } = useTranslation('player');
   const dispatch = useAppDispatch();
   const captionsOn = useAppSelector((state) => state.player.captionsOn);
@@ -59,10 +59,10 @@ export function Options({ now }: { now: NowPlaying }): ReactNode {
   return (
     <Row justify="center" gap="sm" wrap>
       {session.category === 'sleep' && <SleepTimer now={now} />}
-      {first?.startSec ? (
-        <IconButton
+      {first?.startSec && !compact ? (
+        <Button
+          variant="quiet"
           icon="restart"
-          color="secondary"
           label={t('startOver')}
           onPress={() => playback.seek(0)}
         />

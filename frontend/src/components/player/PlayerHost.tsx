@@ -20,11 +20,7 @@ function Surface({ now }: { now: NowPlaying }): ReactNode {
   usePlaybackUpkeep(now);
   return (
     // Never flattened: that would move the native view, and Android stops a detached player's service.
-    <View
-      collapsable={false}
-      role={isExpanded ? 'main' : undefined}
-      style={isExpanded ? styles.full : styles.away}
-    >
+    <View collapsable={false} style={isExpanded ? styles.full : styles.away}>
       <View collapsable={false} style={showsPicture ? [styles.stage, frame] : styles.away}>
         {first && (
           <Video
@@ -37,7 +33,9 @@ function Surface({ now }: { now: NowPlaying }): ReactNode {
       </View>
       {isExpanded && showsControls && (
         <ThemeScope scheme="dark">
-          <FullPlayer now={now} />
+          <View role="main" style={StyleSheet.absoluteFill}>
+            <FullPlayer now={now} />
+          </View>
         </ThemeScope>
       )}
     </View>

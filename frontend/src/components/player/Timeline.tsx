@@ -83,7 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
   slider: { height: layout.touch },
   marks: {
     position: 'absolute',
-    top: 8,
+    top: 12,
     left: THUMB_SIZE / 2,
     right: THUMB_SIZE / 2,
     pointerEvents: 'none',

@@ -59,7 +59,7 @@ export function WideClassView({ now }: { now: NowPlaying }): ReactNode {
             </Row>
             <Transport now={now} compact />
             <Row grow justify="flex-end">
-              <Options now={now} />
+              <Options now={now} compact />
             </Row>
           </Row>
         </View>

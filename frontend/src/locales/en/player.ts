@@ -28,7 +28,7 @@ export const player = {
   sleep: {
     timer: 'Sleep timer',
     until: 'Stops at {{time}}',
-    explanation: 'It repeats until then, and fades out over the last half minute.',
+    explanation: 'The sound repeats until the timer ends, and fades over the last half minute.',
     minutes: '{{count}} minutes',
     off: 'No timer',
     goodNight: 'Sleep well',
@@ -93,6 +93,8 @@ export const player = {
     removeFailed: "The files couldn't be removed. They will be cleared at the next start.",
     diskFull: 'There is not enough room on this device. Free some space and try again.',
     interrupted: "The download didn't finish. Check your connection and try again.",
+    cause: { diskFull: 'Not enough room', interrupted: "Didn't finish" },
+    tapToRetry: 'Tap to try again',
     emptyTitle: 'Nothing downloaded yet',
     emptyMessage: 'Download a class or a whole program, and it plays without a connection.',
     explore: 'Find a class',

@@ -17,8 +17,8 @@ export function TransferRow({ transfer }: { transfer: Transfer }): ReactNode {
     return (
       <ListingRow
         item={session}
-        overline={t('retry')}
-        facts={t(failure)}
+        overline={t(`cause.${failure}`)}
+        facts={t('tapToRetry')}
         onPress={() => startDownloads([session])}
         right={<IconButton icon="close" color="secondary" {...cancel} />}
       />
