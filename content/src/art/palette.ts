@@ -1,0 +1,21 @@
+/** Indigo and violet, as in the app. A pair is a colour in shade and in light. */
+export const PALETTE = {
+  wall: '#ECEAFB',
+  halo: '#F9F8FF',
+  mat: '#C9C3F3',
+  matEdge: '#B0A8EA',
+  floor: '#DEDAF7',
+  shadow: 'rgba(60, 48, 140, 0.13)',
+  chair: ['#A79FD9', '#C4BDEC'],
+  leggings: ['#1E1B4D', '#45429B'],
+  top: '#8672EE',
+  skin: ['#B37550', '#DDA47C'],
+  features: '#6B3B28',
+  hair: '#2A1E33',
+  ink: '#37338A',
+  indigo: '#667EEA',
+  lilac: '#B9ADF7',
+  blush: '#F3A6C8',
+  gold: '#FBC968',
+  white: '#FFFFFF',
+} as const;
