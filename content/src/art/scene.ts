@@ -1,4 +1,4 @@
-import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
+import type { SKRSContext2D } from '@napi-rs/canvas';
 import type { Skeleton } from '../figure/skeleton';
 import { place, steps, type Vec } from '../figure/space';
 import { bodyLayers } from './body';
@@ -9,7 +9,6 @@ import { Pen, type Layer, type Point } from './pen';
 export type Setting = 'mat' | 'floor' | 'chair';
 
 export const VIDEO = { width: 1280, height: 720, floor: 622, pixelsPerCm: 2.7 };
-const PICTURE = { width: 640, height: 480 };
 const MAT_RADIUS = 112;
 const SEAT = { back: -56, front: -18, halfWidth: 21, height: 41 };
 
@@ -63,16 +62,7 @@ function chairLayer(pen: Pen): Layer {
   };
 }
 
-export function extremities({ head, hips, arms, legs }: Skeleton): Vec[] {
-  return [
-    head.at,
-    hips.at,
-    ...arms.flatMap(({ joint, fingertips }) => [joint, fingertips]),
-    ...legs.flatMap(({ joint, end }) => [joint, end]),
-  ];
-}
-
-function drawFigure(pen: Pen, skeleton: Skeleton, setting: Setting): void {
+export function drawFigure(pen: Pen, skeleton: Skeleton, setting: Setting): void {
   const { hips, head, arms, legs } = skeleton;
   const shadow = (size: number, ...ends: Vec[]): Vec[] =>
     ends.flatMap(([x, y, z]) => disc(x, z, size * (1 - Math.min(y, 100) / 250)));
@@ -88,7 +78,7 @@ function drawFigure(pen: Pen, skeleton: Skeleton, setting: Setting): void {
   for (const { draw } of layers.sort((a, b) => a.depth - b.depth)) draw();
 }
 
-function fillCircle(
+export function fillCircle(
   context: SKRSContext2D,
   x: number,
   y: number,
@@ -114,28 +104,4 @@ export function drawVideoFrame(context: SKRSContext2D, skeleton: Skeleton, setti
   if (setting === 'mat') still.solids([disc(0, 0, MAT_RADIUS, -1.6)], PALETTE.matEdge);
   still.solids([disc(0, 0, MAT_RADIUS)], setting === 'mat' ? PALETTE.mat : PALETTE.floor);
   drawFigure(new Pen(context, skeleton), skeleton, setting);
-}
-
-/** A clear canvas with its origin in the middle, and a pale disc that lifts art off any ground. */
-export function pictureCanvas(): Canvas {
-  const canvas = createCanvas(PICTURE.width, PICTURE.height);
-  const context = canvas.getContext('2d');
-  context.translate(PICTURE.width / 2, PICTURE.height / 2);
-  fillCircle(context, 0, 0, 226, `${PALETTE.halo}C8`);
-  return canvas;
-}
-
-export function drawPicture(skeleton: Skeleton, setting: Setting): Canvas {
-  const canvas = pictureCanvas();
-  const context = canvas.getContext('2d');
-  const pen = new Pen(context, skeleton);
-  const points = [...extremities(skeleton), [0, 0, 0] as const].map((at) => pen.project(at));
-  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-  const [left, right] = [Math.min(...xs) - 14, Math.max(...xs) + 14];
-  const [top, bottom] = [Math.min(...ys) - 14, Math.max(...ys) + 4];
-  const size = Math.min(3.5, 470 / Math.hypot(right - left, bottom - top), 410 / (bottom - top));
-  context.scale(size, size);
-  context.translate(-(left + right) / 2, -(top + bottom) / 2);
-  drawFigure(pen, skeleton, setting);
-  return canvas;
 }

@@ -1,12 +1,34 @@
-import { LEG, placeArm, placeLeg, type Change, type PlacedArm, type PlacedLeg } from './limbs';
+import {
+  LEG,
+  placeArm,
+  placeLeg,
+  type Change,
+  type Limb,
+  type PlacedArm,
+  type PlacedLeg,
+} from './limbs';
 import type { Arm, Camera, Leg, Pair, Pose } from './pose';
-import { add, between, distance, ease, length, mix, ROOM, type Vec } from './space';
+import {
+  add,
+  between,
+  cross,
+  distance,
+  direction,
+  dot,
+  ease,
+  length,
+  mix,
+  ROOM,
+  type Vec,
+} from './space';
 import { buildTrunk, HEAD_RADIUS, type Trunk } from './trunk';
 
 export interface Skeleton extends Trunk, Camera {
   arms: Pair<PlacedArm>;
   legs: Pair<PlacedLeg>;
 }
+
+type Seat = Pick<Pose, 'hips' | 'tilt'>;
 
 /** When both hands or both feet change their place on the floor, they go one after the other. */
 function inTurn<Part extends Arm | Leg>(
@@ -27,14 +49,10 @@ function inTurn<Part extends Arm | Leg>(
   ];
 }
 
-function assemble(from: Pose, to: Pose, progress: number, hips: Vec, breath: number): Skeleton {
+function assemble(from: Pose, to: Pose, progress: number, seat: Seat, breath: number): Skeleton {
   const t = ease(progress);
-  const blend = (part: 'tilt' | 'spine' | 'head' | 'shrug'): Vec =>
-    between(from[part], to[part], t);
-  const trunk = buildTrunk(
-    { ...to, hips, tilt: blend('tilt'), spine: blend('spine'), head: blend('head') },
-    breath,
-  );
+  const blend = (part: 'spine' | 'head' | 'shrug'): Vec => between(from[part], to[part], t);
+  const trunk = buildTrunk({ ...to, ...seat, spine: blend('spine'), head: blend('head') }, breath);
   const [leftLeg, rightLeg] = inTurn(from.legs, to.legs, progress);
   const [leftArm, rightArm] = inTurn(from.arms, to.arms, progress);
   const legs = [placeLeg(leftLeg, trunk, 1), placeLeg(rightLeg, trunk, -1)] as const;
@@ -62,36 +80,40 @@ export function sinkage({ rings, head, legs }: Skeleton): number {
   );
 }
 
-/** Moves the hips until pinned hands and feet reach their places and nothing is in the floor. */
-function settle(from: Pose, to: Pose, progress: number, start: Vec): Vec {
-  let hips = start;
-  for (let round = 0; round < 60; round++) {
-    const skeleton = assemble(from, to, progress, hips, 0);
-    const pull = [...skeleton.legs, ...skeleton.arms].reduce(
-      (sum, { shortfall }) => add(sum, shortfall, 0.4),
-      ROOM.at,
-    );
-    const correction = add(pull, ROOM.up, Math.max(0, sinkage(skeleton)));
-    if (length(correction) < 0.004) break;
-    hips = add(hips, correction);
+/** Moves and tips the hips until pinned hands and feet reach, and nothing is in the floor. */
+function settle(from: Pose, to: Pose, progress: number, start: Seat): Seat {
+  const shortfallOf = ([left, right]: Pair<Limb>): Vec => add(left.shortfall, right.shortfall);
+  let seat = start;
+  for (let round = 0; round < 100; round++) {
+    const skeleton = assemble(from, to, progress, seat, 0);
+    const [arms, legs] = [shortfallOf(skeleton.arms), shortfallOf(skeleton.legs)];
+    const sunk = Math.max(0, sinkage(skeleton));
+    if (length(arms) + length(legs) + sunk < 0.01) break;
+    const bend = 0.35 * dot(arms, cross(direction(seat.hips, skeleton.chest.at), ROOM.left));
+    seat = {
+      hips: add(add(add(seat.hips, legs, 0.45), arms, 0.2), ROOM.up, sunk),
+      tilt: add(seat.tilt, [bend, 0, 0]),
+    };
   }
-  return hips;
+  return seat;
 }
 
-const restingHips = new WeakMap<Pose, Vec>();
+const seats = new WeakMap<Pose, Seat>();
 
-function hipsOf(pose: Pose): Vec {
-  const hips = restingHips.get(pose) ?? settle(pose, pose, 0, pose.hips);
-  restingHips.set(pose, hips);
-  return hips;
+function seatOf(pose: Pose): Seat {
+  const seat = seats.get(pose) ?? settle(pose, pose, 0, { hips: pose.hips, tilt: pose.tilt });
+  seats.set(pose, seat);
+  return seat;
 }
 
 /** The body `progress` of the way from one pose to the next. */
 export function moving(from: Pose, to: Pose, progress: number): Skeleton {
-  const hips = settle(from, to, progress, between(hipsOf(from), hipsOf(to), ease(progress)));
-  return assemble(from, to, progress, hips, 0);
+  const blend = (part: keyof Seat): Vec =>
+    between(seatOf(from)[part], seatOf(to)[part], ease(progress));
+  const seat = settle(from, to, progress, { hips: blend('hips'), tilt: blend('tilt') });
+  return assemble(from, to, progress, seat, 0);
 }
 
 export function holding(pose: Pose, breath = 0): Skeleton {
-  return assemble(pose, pose, 0, hipsOf(pose), breath);
+  return assemble(pose, pose, 0, seatOf(pose), breath);
 }

@@ -10,7 +10,7 @@ const SPINE_SLICES = 26;
 const SLICES = SLICES_BELOW_HIPS + SPINE_SLICES + 1;
 
 // The outline from the seat to the base of the neck, in centimetres from the spine.
-const WIDTH = interpolateBasis([7, 16, 17.6, 16.4, 13.8, 11.4, 11.8, 13, 14, 14, 15.6, 15.6, 4]);
+const WIDTH = interpolateBasis([3, 15, 17.6, 16.4, 13.8, 11.4, 11.8, 13, 14, 14, 15.6, 15.6, 4]);
 const FRONT = interpolateBasis([2, 7, 8.6, 8.8, 8.6, 7.8, 8, 9, 13.4, 11.4, 7.6, 4.6, 3.4]);
 const BACK = interpolateBasis([5, 11.6, 12.6, 10.8, 7.8, 6.4, 7, 8, 8.8, 9.2, 8.6, 6.6, 3.8]);
 

@@ -21,7 +21,7 @@ export interface Exercise {
   flow?: { beatSec: number; cues: Cue[] };
   holdSec: number;
   /** Said during the hold: one for each side. */
-  tips: [string, string?];
+  tips: [string?, string?];
   leave: string;
   easier: string;
   areas: Area[];

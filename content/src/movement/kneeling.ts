@@ -108,7 +108,10 @@ export const threadTheNeedle: Exercise = {
         tilt: [116, 0, -10],
         spine: [12, 0, -52],
         head: [-14, -12, -22],
-        arms: [{ on: 'room', at: [36, 0, -44], elbow: [0, -1, 0.2] }, palm(50, 22, [-1, 0, 0.6])],
+        arms: [
+          { on: 'room', at: [36, 0, -44], elbow: [0, -1, 0.2] },
+          palm(62, 22, [-0.2, -1, 0.8]),
+        ],
         view: 42,
       }),
     ],

@@ -29,7 +29,7 @@ export const STAND: Pose = {
 };
 
 export const standing: Station = {
-  title: 'Mountain',
+  title: 'Standing tall',
   pose: STAND,
   arrive: 'Stand tall, with your feet under your hips and your arms by your sides.',
   easier: 'Stand near a wall, and rest a hand on it.',
@@ -55,7 +55,7 @@ export const CHAIR = vary(STAND, {
   hips: [-36, 52, 0],
   arms: both({ ...HAND.onKnee, at: [-19, 10, 1] }),
   view: 55,
-  zoom: 1.2,
+  zoom: 1.32,
 });
 
 export const onChair: Station = {
@@ -66,7 +66,7 @@ export const onChair: Station = {
   easier: 'Sit further back, and let the chair support you.',
   parent: standing,
   via: [
-    vary(CHAIR, { hips: [-27, 62, 0], tilt: [38, 0, 0], head: [-15, 0, 0], view: 50, zoom: 1.08 }),
+    vary(CHAIR, { hips: [-27, 62, 0], tilt: [38, 0, 0], head: [-15, 0, 0], view: 50, zoom: 1.12 }),
   ],
 };
 

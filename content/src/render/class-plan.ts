@@ -3,11 +3,12 @@ import { mirror, type Pose } from '../figure/pose';
 import { isSided, keyPose, posesOf, wayOut, type Exercise } from '../movement/exercise';
 import { onChair, route, standing, wideStance, type Station } from '../movement/stations';
 import type { ClassScript } from '../scripts/script';
+import { BELL_SEC } from '../sound/master';
 import { clipSec, Narration, type Clip, type Move, type SpeechLength } from './timeline';
 
 const SAFETY = 'Move gently, and stop if anything hurts.';
 const BREATH_SEC = 8;
-const BELL_SEC = 3;
+const QUIET_START_SEC = 3;
 /** The voice leads, and the figure follows. */
 const LEAD_SEC = 1;
 const MOVE_SEC = { least: 2, most: 4 };
@@ -61,7 +62,7 @@ export class ClassPlan {
     this.pose = this.station.pose;
 
     this.mark(this.station, this.pose);
-    this.stay(BELL_SEC);
+    this.stay(QUIET_START_SEC);
     this.talk(`${script.welcome} ${SAFETY} ${this.station.arrive}`);
     script.exercises.forEach((exercise, index) => {
       this.goTo(exercise.station);
@@ -103,7 +104,7 @@ export class ClassPlan {
     const spokenSec = Math.ceil(
       Math.max(...[LEFT, RIGHT].map(({ words }) => this.narration.lengthOf(words(say)))),
     );
-    const share = Math.floor((spokenSec - LEAD_SEC) / poses.length);
+    const share = Math.floor((spokenSec - LEAD_SEC) / Math.max(1, poses.length));
     const sec = Math.min(MOVE_SEC.most, Math.max(MOVE_SEC.least, share));
     const moves = [
       { to: this.pose, sec: LEAD_SEC },
@@ -134,7 +135,7 @@ export class ClassPlan {
     const { beatSec, cues } = flow;
     const roundSec = beatSec * cues.length;
     const rounds = Math.round(holdSec / roundSec);
-    const calledRounds = Math.min(2, Math.floor(rounds / 2));
+    const calledRounds = tip ? Math.min(2, Math.floor(rounds / 2)) : rounds;
     for (let beat = 0; beat < calledRounds * cues.length; beat++) {
       this.narration.say(
         side.words(cues[beat % cues.length]?.[0] ?? ''),
@@ -152,7 +153,7 @@ export class ClassPlan {
   }
 
   private close(farewell: string): void {
-    const farewellSec = Math.ceil(this.narration.lengthOf(farewell)) + 2 * BELL_SEC;
+    const farewellSec = Math.ceil(this.narration.lengthOf(farewell)) + BELL_SEC + 1;
     const endSec = Math.ceil((this.durationSec + farewellSec) / 60) * 60;
     this.narration.say(farewell, endSec - farewellSec);
     this.stay(endSec - this.durationSec);

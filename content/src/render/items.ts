@@ -1,20 +1,16 @@
-import type { Canvas } from '@napi-rs/canvas';
 import type { StarterSession } from '@respite/core/catalog/starter-library';
-import { writeFile } from 'node:fs/promises';
-import { drawPicture } from '../art/scene';
-import type { Pose } from '../figure/pose';
-import { holding } from '../figure/skeleton';
-import { isSided, keyPose, type Exercise } from '../movement/exercise';
-import { onChair, type Station } from '../movement/stations';
-import type { ClassScript } from '../scripts/script';
-import { spokenTrack, writeSound } from '../sound/master';
+import type { Category } from '@respite/core/catalog/vocabulary';
+import type { ClassScript, SleepSound, Talk } from '../scripts/script';
+import { BELL_SEC, spokenTrack, writeSound } from '../sound/master';
 import { classFacts } from './class-facts';
 import { ClassPlan } from './class-plan';
-import type { Line, SpeechLength } from './timeline';
-import { CACHE, LIBRARY } from './tools';
+import type { Pictures } from './pictures';
+import { Narration, type Line, type SpeechLength } from './timeline';
+import { CACHE } from './tools';
 import { writeVideo } from './video';
 
-const NOTICE = 'Synthetic voice. Not reviewed by a teacher or clinician.';
+const SPOKEN_NOTICE = 'Synthetic voice. Not reviewed by a teacher or clinician.';
+const SLEEP_SOUND_SEC = 600;
 
 /** A session's entry in the catalog, and the way to make its recording. */
 export interface Item {
@@ -23,41 +19,17 @@ export interface Item {
   writeMedia: (path: string) => Promise<void>;
 }
 
-/** Collects the pictures that the catalog names, so that each is drawn once. */
-export class Pictures {
-  private readonly wanted = new Map<string, () => Canvas>();
-
-  add(name: string, draw: () => Canvas): string {
-    const file = `pictures/${name.toLowerCase().replaceAll("'", '').replaceAll(/\W+/g, '-')}.webp`;
-    this.wanted.set(file, draw);
-    return file;
-  }
-
-  ofPose(title: string, station: Station, pose: Pose): string {
-    const setting = station === onChair ? 'chair' : 'mat';
-    return this.add(title, () => drawPicture(holding(pose), setting));
-  }
-
-  ofExercise(exercise: Exercise): string {
-    return this.ofPose(
-      exercise.title + (isSided(exercise) ? ', left' : ''),
-      exercise.station,
-      keyPose(exercise),
-    );
-  }
-
-  async write(): Promise<void> {
-    for (const [file, draw] of this.wanted) {
-      await writeFile(`${LIBRARY}/${file}`, await draw().encode('webp', 88));
-    }
-  }
+export interface Studio {
+  pictures: Pictures;
+  speechLength: SpeechLength;
 }
+
+export type Grouping = Pick<StarterSession, 'category' | 'topic' | 'objective'>;
 
 export function classItem(
   script: ClassScript,
-  grouping: Pick<StarterSession, 'category' | 'topic' | 'objective'>,
-  pictures: Pictures,
-  speechLength: SpeechLength,
+  grouping: Grouping,
+  { pictures, speechLength }: Studio,
 ): Item {
   const { key, title, description, level } = script;
   const plan = new ClassPlan(script, speechLength);
@@ -65,8 +37,13 @@ export function classItem(
   return {
     lines,
     session: {
-      ...{ key, title, description, level, ...grouping, ...classFacts(script, plan) },
-      notice: NOTICE,
+      key,
+      title,
+      description,
+      level,
+      ...grouping,
+      ...classFacts(script, plan),
+      notice: SPOKEN_NOTICE,
       mediaType: 'video',
       media: `media/${key}.mp4`,
       captions: `captions/${key}.vtt`,
@@ -82,5 +59,63 @@ export function classItem(
       await writeSound(spokenTrack(lines, plan.durationSec), sound);
       await writeVideo(plan.clips, sound, path);
     },
+  };
+}
+
+function audioSession(
+  { key, title, description, topic, cover }: Talk | SleepSound,
+  pictures: Pictures,
+): Omit<StarterSession, 'category' | 'durationSec' | 'notice' | 'captions'> {
+  return {
+    key,
+    title,
+    description,
+    topic,
+    level: null,
+    objective: null,
+    areas: [],
+    traits: [],
+    props: [],
+    caution: null,
+    mediaType: 'audio',
+    media: `media/${key}.m4a`,
+    cover: pictures.ofMotif(cover),
+    chapters: [],
+  };
+}
+
+export function talkItem(talk: Talk, { pictures, speechLength }: Studio, category: Category): Item {
+  const narration = new Narration(speechLength);
+  let nowSec = BELL_SEC;
+  for (const [text, quietSec] of talk.passages) {
+    narration.say(text, nowSec);
+    nowSec += narration.lengthOf(text) + quietSec;
+  }
+  const durationSec = Math.ceil(nowSec) + BELL_SEC;
+  const { lines } = narration;
+  return {
+    lines,
+    session: {
+      ...audioSession(talk, pictures),
+      category,
+      durationSec,
+      notice: SPOKEN_NOTICE,
+      captions: `captions/${talk.key}.vtt`,
+    },
+    writeMedia: (path) => writeSound(spokenTrack(lines, durationSec, !talk.bedtime), path),
+  };
+}
+
+export function sleepItem(sound: SleepSound, { pictures }: Studio): Item {
+  return {
+    lines: [],
+    session: {
+      ...audioSession(sound, pictures),
+      category: 'sleep',
+      durationSec: SLEEP_SOUND_SEC,
+      notice: 'Made by computer, not recorded.',
+      captions: null,
+    },
+    writeMedia: (path) => writeSound(sound.play(SLEEP_SOUND_SEC), path),
   };
 }

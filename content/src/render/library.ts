@@ -1,6 +1,12 @@
 import type { StarterLibrary } from '@respite/core/catalog/starter-library';
-import { THEMES } from '../scripts';
-import { classItem, Pictures, type Item } from './items';
+import type { Category } from '@respite/core/catalog/vocabulary';
+import { OBJECTIVES, THEMES } from '../scripts';
+import { development } from '../scripts/development';
+import { meditation } from '../scripts/meditation';
+import type { Course, Series } from '../scripts/script';
+import { sleep } from '../scripts/sleep';
+import { classItem, sleepItem, talkItem, type Grouping, type Item, type Studio } from './items';
+import { Pictures } from './pictures';
 import type { SpeechLength } from './timeline';
 
 const EXPERT = {
@@ -8,43 +14,65 @@ const EXPERT = {
   bio: 'The sessions that come with the app. They are made by computer, with a synthetic voice and a drawn figure, and no teacher or clinician has reviewed them.',
 };
 
+interface Shelf {
+  program: Omit<StarterLibrary['programs'][number], 'sessionKeys' | 'level'>;
+  items: Item[];
+}
+
+function courseShelf(course: Course, category: Category, studio: Studio): Shelf {
+  const { key, title, description, cover, classes } = course;
+  const grouping: Grouping =
+    category === 'fitness'
+      ? { category, topic: 'Short workouts', objective: title }
+      : { category, topic: title, objective: null };
+  return {
+    program: { key, title, description, ...grouping, cover: studio.pictures.ofExercise(cover) },
+    items: classes.map((script) => classItem(script, grouping, studio)),
+  };
+}
+
+function seriesShelf<Session>(
+  { sessions, cover, ...series }: Series<Session>,
+  category: Category,
+  studio: Studio,
+  toItem: (session: Session, studio: Studio, category: Category) => Item,
+): Shelf {
+  return {
+    program: { ...series, category, objective: null, cover: studio.pictures.ofMotif(cover) },
+    items: sessions.map((session) => toItem(session, studio, category)),
+  };
+}
+
 /** Lays out every script, given how long its sentences take to say. */
 export function planLibrary(speechLength: SpeechLength): {
   catalog: StarterLibrary;
   items: Item[];
   pictures: Pictures;
 } {
-  const pictures = new Pictures();
-  const items = THEMES.flatMap(({ title, classes }) =>
-    classes.map((script) =>
-      classItem(
-        script,
-        { category: 'yoga', topic: title, objective: null },
-        pictures,
-        speechLength,
-      ),
-    ),
-  );
+  const studio = { pictures: new Pictures(), speechLength };
+  const themes = THEMES.map((theme) => courseShelf(theme, 'yoga', studio));
+  const shelves = [
+    ...themes,
+    seriesShelf(meditation, 'meditation', studio, talkItem),
+    seriesShelf(sleep, 'sleep', studio, sleepItem),
+    seriesShelf(development, 'development', studio, talkItem),
+    ...OBJECTIVES.map((objective) => courseShelf(objective, 'fitness', studio)),
+  ];
+  const items = shelves.flatMap((shelf) => shelf.items);
   const catalog: StarterLibrary = {
     expert: EXPERT,
-    themes: THEMES.map(({ key, title, description, cover }) => ({
+    themes: themes.map(({ program: { key, topic, description, cover } }) => ({
       key,
-      topic: title,
+      topic,
       purpose: description,
-      cover: pictures.ofExercise(cover),
+      cover,
     })),
-    programs: THEMES.map(({ key, title, description, cover, classes }) => ({
-      key,
-      category: 'yoga',
-      title,
-      description,
-      topic: title,
+    programs: shelves.map((shelf) => ({
+      ...shelf.program,
       level: null,
-      objective: null,
-      cover: pictures.ofExercise(cover),
-      sessionKeys: classes.map((script) => script.key),
+      sessionKeys: shelf.items.map(({ session }) => session.key),
     })),
     sessions: items.map(({ session }) => session),
   };
-  return { catalog, items, pictures };
+  return { catalog, items, pictures: studio.pictures };
 }

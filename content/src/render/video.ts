@@ -16,7 +16,7 @@ const ENCODING = [
   `-f rawvideo -pix_fmt rgba -s ${VIDEO.width}x${VIDEO.height} -r ${FPS} -i -`,
   '-vf scale=out_color_matrix=bt709 -pix_fmt yuv420p',
   '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv',
-  '-c:v libx264 -preset fast -tune animation -crf 28 -level 3.1 -threads 1',
+  '-c:v libx264 -preset fast -tune animation -crf 30.5 -bf 8 -level 3.1 -threads 1',
   // Clips are joined without encoding again, so they need the same headers and no encoder notes.
   '-x264-params stitchable=1:scenecut=0 -bsf:v filter_units=remove_types=6 -f mp4',
 ].flatMap((options) => options.split(' '));

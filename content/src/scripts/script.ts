@@ -1,4 +1,5 @@
 import type { Level } from '@respite/core/catalog/vocabulary';
+import type { Motif } from '../covers/motifs';
 import type { Exercise } from '../movement/exercise';
 
 interface Described {
@@ -21,4 +22,29 @@ export interface ClassScript extends Described {
 export interface Course extends Described {
   cover: Exercise;
   classes: ClassScript[];
+}
+
+/** Something said, and the seconds of quiet after it. */
+export type Passage = readonly [text: string, quietSec: number];
+
+interface Heard extends Described {
+  topic: string;
+  cover: Motif;
+}
+
+/** A meditation, or a personal development session. */
+export interface Talk extends Heard {
+  /** Ends in silence, with no bell to wake anyone. */
+  bedtime?: true;
+  passages: Passage[];
+}
+
+export interface SleepSound extends Heard {
+  /** Makes a track whose end runs straight into its start. */
+  play: (durationSec: number) => Float32Array;
+}
+
+/** Audio sessions, offered in order as a program. */
+export interface Series<Session> extends Heard {
+  sessions: Session[];
 }

@@ -5,7 +5,7 @@ import { chime, mixIn, silence } from './synth';
 import { SAMPLE_RATE, speechOf } from './voice';
 
 const TARGET_LUFS = -20;
-const BELL_SEC = 5;
+export const BELL_SEC = 5;
 
 /** The voice between two soft bells. Pauses stay digitally silent, which costs almost no bytes. */
 export function spokenTrack(lines: Line[], durationSec: number, bells = true): Float32Array {

@@ -29,3 +29,9 @@ export function chime(hertz: number, sec: number, partials: [number, number][]):
     return ringing * Math.min(1, time / 0.02) * (1 - time / sec);
   });
 }
+
+/** The same numbers from 0 to 1 on every run. */
+export function seeded(seed: number): () => number {
+  let state = seed;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
