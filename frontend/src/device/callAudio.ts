@@ -1,7 +1,8 @@
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { RTCPeerConnection } from 'react-native-webrtc';
 import { LEVEL_EVERY_MS, type CallAudio } from './callAudio.types';
+import { reportCrash } from './crashReports';
 import type { Track } from './webrtc.types';
 
 interface AndroidRoutes {
@@ -11,6 +12,12 @@ interface AndroidRoutes {
 }
 
 let androidRoutes: string[] = [];
+let lastChange = Promise.resolve();
+
+/** Starting may wait on a prompt, and a stop must not overtake it. */
+function inTurn(change: () => Promise<void> | void): void {
+  lastChange = lastChange.then(change).catch(reportCrash);
+}
 
 async function connectToSelf(sender: RTCPeerConnection, sink: RTCPeerConnection, track: Track) {
   sender.addEventListener('icecandidate', ({ candidate }) => {
@@ -26,6 +33,18 @@ async function connectToSelf(sender: RTCPeerConnection, sink: RTCPeerConnection,
   await sender.setRemoteDescription(answer);
 }
 
+async function enterCallMode(onSpeaker: (on: boolean) => void): Promise<void> {
+  // Without it, from Android 12 on, someone wearing earbuds would be played over the loudspeaker.
+  if (Platform.OS === 'android' && Platform.Version >= 31) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+  // In `audio` mode the proximity sensor blanks the screen, which may be showing the other side.
+  InCallManager.start({ media: 'video' });
+  if (Platform.OS === 'ios') {
+    onSpeaker(!(await InCallManager.getIsWiredHeadsetPluggedIn()).isWiredHeadsetPluggedIn);
+  }
+}
+
 export const callAudio: CallAudio = {
   start(onSpeaker) {
     const watching = DeviceEventEmitter.addListener(
@@ -35,16 +54,10 @@ export const callAudio: CallAudio = {
         onSpeaker(routes.selectedAudioDevice === 'SPEAKER_PHONE');
       },
     );
-    // In `audio` mode the proximity sensor blanks the screen, which may be showing the other side.
-    InCallManager.start({ media: 'video' });
-    if (Platform.OS === 'ios') {
-      void InCallManager.getIsWiredHeadsetPluggedIn().then((headset) =>
-        onSpeaker(!headset.isWiredHeadsetPluggedIn),
-      );
-    }
+    inTurn(() => enterCallMode(onSpeaker));
     return () => {
       watching.remove();
-      InCallManager.stop();
+      inTurn(() => InCallManager.stop());
     };
   },
 

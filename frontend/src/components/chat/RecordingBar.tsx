@@ -4,7 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
-import { formatClock } from './formatClock';
+import { formatClock } from '../formatClock';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { ACTION_SIZE, type Hold } from './HoldButton';

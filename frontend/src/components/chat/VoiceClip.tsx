@@ -10,7 +10,7 @@ import { ProgressBar } from '../Progress';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { toast } from '../toast';
-import { formatClock } from './formatClock';
+import { formatClock } from '../formatClock';
 
 interface Props {
   durationSec: number;

@@ -46,22 +46,16 @@ export function useDevices(): Devices {
   const [canFlip, setCanFlip] = useState(false);
   const [speakerOn, setSpeakerOn] = useState(true);
   const [cameraInUse, setCameraInUse] = useState(false);
-  const [microphoneAsked, setMicrophoneAsked] = useState(false);
 
-  useEffect(() => {
-    const release = claimAudio('call', () => {});
-    const stop = callAudio.start(setSpeakerOn);
-    return () => {
-      stop();
-      release?.();
-    };
-  }, []);
+  useEffect(() => claimAudio('call', () => {}) ?? undefined, []);
 
+  // Each of the three may prompt, and a phone shows one prompt at a time.
   const microphone = useSource('microphone');
-  // One permission prompt at a time.
-  if (!microphoneAsked && (microphone.track || microphone.fault)) setMicrophoneAsked(true);
   const taken = useCameraTaken(cameraInUse);
-  const camera = useSource(microphoneAsked && cameraWanted && !taken ? facing : null);
+  const camera = useSource(microphone.answered && cameraWanted && !taken ? facing : null);
+  const asked = camera.answered || (microphone.answered && !cameraWanted);
+  useEffect(() => (asked ? callAudio.start(setSpeakerOn) : undefined), [asked]);
+
   const cameraOn = cameraWanted && !camera.fault;
 
   useEffect(() => {

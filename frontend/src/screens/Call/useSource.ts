@@ -7,6 +7,8 @@ import { useOnForeground } from '../../hooks/useOnForeground';
 export interface SourceState {
   track?: Track;
   fault?: SourceFault;
+  /** It has been opened or refused at least once, so its prompt is over. */
+  answered?: true;
 }
 
 /** Holds a camera or the microphone open for as long as it is named. */
@@ -19,15 +21,15 @@ export function useSource(source: Source | null): SourceState & { retry: () => v
     if (!source) return;
     let wanted = true;
     const opening = webrtc.open(source).then((opened) => {
-      if (typeof opened === 'string') return void (wanted && setState({ fault: opened }));
+      if (typeof opened === 'string') return void setState({ fault: opened, answered: true });
       // An unplugged headset or webcam ends its track: carry on with what is left.
       opened.addEventListener('ended', retry);
-      if (wanted) setState({ track: opened });
+      setState((state) => ({ ...(wanted ? { track: opened } : state), answered: true }));
       return opened;
     });
     return () => {
       wanted = false;
-      setState(({ fault }) => ({ fault }));
+      setState((state) => ({ ...state, track: undefined }));
       void opening.then((track) => track && webrtc.release(track));
     };
   }, [source, attempt]);
