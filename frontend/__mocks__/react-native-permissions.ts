@@ -2,10 +2,10 @@ import { Platform } from 'react-native';
 
 export const PERMISSIONS = {
   IOS: { CAMERA: 'camera', MICROPHONE: 'microphone' },
-  ANDROID: { CAMERA: 'camera', RECORD_AUDIO: 'microphone' },
+  ANDROID: { CAMERA: 'camera', RECORD_AUDIO: 'microphone', BLUETOOTH_CONNECT: 'headset' },
 };
 
-type Name = 'camera' | 'microphone' | 'notifications';
+type Name = 'camera' | 'microphone' | 'headset' | 'notifications';
 type Answer = 'granted' | 'blocked';
 
 const decided = new Map<Name, Answer>();

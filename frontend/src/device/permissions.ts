@@ -9,7 +9,7 @@ import {
   request,
   requestNotifications,
 } from 'react-native-permissions';
-import type { Permissions, PermissionState } from './permissions.types';
+import type { Permission, Permissions, PermissionState } from './permissions.types';
 
 const STATES: Record<PermissionStatus, PermissionState> = {
   granted: 'granted',
@@ -19,25 +19,28 @@ const STATES: Record<PermissionStatus, PermissionState> = {
   unavailable: 'unavailable',
 };
 
-function nativeName(device: 'camera' | 'microphone'): NativePermission {
-  const names =
-    Platform.OS === 'ios'
-      ? { camera: PERMISSIONS.IOS.CAMERA, microphone: PERMISSIONS.IOS.MICROPHONE }
-      : { camera: PERMISSIONS.ANDROID.CAMERA, microphone: PERMISSIONS.ANDROID.RECORD_AUDIO };
-  return names[device];
-}
+const NATIVE_NAMES: Partial<Record<Permission, NativePermission>> =
+  Platform.OS === 'ios'
+    ? { camera: PERMISSIONS.IOS.CAMERA, microphone: PERMISSIONS.IOS.MICROPHONE }
+    : {
+        camera: PERMISSIONS.ANDROID.CAMERA,
+        microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+        headset: PERMISSIONS.ANDROID.BLUETOOTH_CONNECT,
+      };
 
 export const permissions: Permissions = {
   async check(permission) {
     if (permission === 'notifications') return STATES[(await checkNotifications()).status];
-    return STATES[await check(nativeName(permission))];
+    const name = NATIVE_NAMES[permission];
+    return name ? STATES[await check(name)] : 'granted';
   },
 
   async request(permission) {
     if (permission === 'notifications') {
       return STATES[(await requestNotifications(['alert', 'sound'])).status];
     }
-    return STATES[await request(nativeName(permission))];
+    const name = NATIVE_NAMES[permission];
+    return name ? STATES[await request(name)] : 'granted';
   },
 
   openSettings: () => openSettings('application'),

@@ -1,4 +1,5 @@
-export type Permission = 'camera' | 'microphone' | 'notifications';
+/** Without `headset`, Android keeps a call off Bluetooth. Nothing else asks for it. */
+export type Permission = 'camera' | 'microphone' | 'headset' | 'notifications';
 
 /** `askable` can still show a prompt; `blocked` can only be changed in the settings. */
 export type PermissionState = 'granted' | 'askable' | 'blocked' | 'unavailable';

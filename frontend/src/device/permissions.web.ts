@@ -18,11 +18,14 @@ async function tryDevice(device: 'camera' | 'microphone'): Promise<PermissionSta
 export const permissions: Permissions = {
   async check(permission) {
     if (permission === 'notifications') return 'unavailable';
+    if (permission === 'headset') return 'granted';
     return STATES[(await navigator.permissions.query({ name: permission })).state];
   },
 
-  request: async (permission) =>
-    permission === 'notifications' ? 'unavailable' : tryDevice(permission),
+  request: (permission) =>
+    permission === 'camera' || permission === 'microphone'
+      ? tryDevice(permission)
+      : permissions.check(permission),
 
   openSettings: null,
 };

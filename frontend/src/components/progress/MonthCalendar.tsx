@@ -1,5 +1,82 @@
-import type { ReactNode } from 'react';
+import { addMonths, format, lightFormat, parseISO } from 'date-fns';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
+import { useProgress } from '../../services/progress';
+import { space } from '../../theme';
+import { IconButton } from '../Button';
+import { Card } from '../Card';
+import { QueryView } from '../QueryView';
+import { Skeleton } from '../Skeleton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { DayCell } from './DayCell';
+import { DaySheet } from './DaySheet';
+import { WeekdayNames } from './WeekdayNames';
+import { weeksOf } from './weeks';
+
+function MonthGrid({ month, days }: { month: string; days: string[] }): ReactNode {
+  const today = useToday();
+  const [openDay, setOpenDay] = useState<string>();
+  return (
+    <Column gap="none">
+      {weeksOf(month).map((week) => (
+        <Row key={week[0]} gap="none">
+          {week.map((date) => (
+            <View key={date} style={{ flex: 1, flexDirection: 'row' }}>
+              {date.startsWith(month) && (
+                <DayCell
+                  date={date}
+                  today={today}
+                  practised={days.includes(date)}
+                  onPress={days.includes(date) ? () => setOpenDay(date) : undefined}
+                />
+              )}
+            </View>
+          ))}
+        </Row>
+      ))}
+      {openDay && <DaySheet date={openDay} onClose={() => setOpenDay(undefined)} />}
+    </Column>
+  );
+}
 
 export function MonthCalendar(): ReactNode {
-  return null;
+  const { t } = useTranslation('progress');
+  const [monthsBack, setMonthsBack] = useState(0);
+  const shown = addMonths(parseISO(useToday()), -monthsBack);
+  const month = lightFormat(shown, 'yyyy-MM');
+  const progress = useProgress(month);
+  return (
+    <Card style={{ padding: space.md, gap: space.sm }}>
+      <Row gap="none">
+        <IconButton
+          icon="chevron-left"
+          label={t('calendar.previous')}
+          onPress={() => setMonthsBack(monthsBack + 1)}
+        />
+        <Text variant="h4" heading={2} center aria-live="polite" style={{ flex: 1 }}>
+          {format(shown, 'MMMM yyyy')}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('calendar.next')}
+          disabled={monthsBack === 0}
+          onPress={() => setMonthsBack(monthsBack - 1)}
+        />
+      </Row>
+      <QueryView query={progress} skeleton={<Skeleton height={290} />}>
+        {({ days, bestStreak }) => (
+          <>
+            <WeekdayNames />
+            <MonthGrid month={month} days={days} />
+            <Text variant="small" color="secondary" center style={{ marginBottom: space.xs }}>
+              {bestStreak === 0 ? t('calendar.empty') : t('calendar.days', { count: days.length })}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Card>
+  );
 }
