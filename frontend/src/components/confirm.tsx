@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ThemeScope } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Sheet } from './Sheet';
@@ -13,6 +14,8 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** For a question asked over a screen that is always dark. */
+  scheme?: 'dark';
 }
 
 const asked = createSignal<Question & { answer: (yes: boolean) => void }>();
@@ -31,7 +34,7 @@ export function ConfirmHost(): ReactNode {
     asked.set(null);
     question.answer(yes);
   };
-  return (
+  const sheet = (
     <Sheet
       visible
       onClose={reply(false)}
@@ -54,4 +57,5 @@ export function ConfirmHost(): ReactNode {
       </Text>
     </Sheet>
   );
+  return question.scheme ? <ThemeScope scheme={question.scheme}>{sheet}</ThemeScope> : sheet;
 }

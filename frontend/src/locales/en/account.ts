@@ -3,6 +3,7 @@ export const account = {
     title: 'Profile',
     minutes: 'Total minutes',
     days: 'Days this month',
+    total: '{{label}}: {{value}}',
     therapist: 'Therapist',
     psychologist: 'Psychologist',
     practice: 'Your practice',

@@ -11,6 +11,7 @@ import { navigate } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
 import { IdentityCard } from './IdentityCard';
 import { ReminderRow } from './ReminderRow';
+import { Totals } from './Totals';
 
 export default function Profile(): ReactNode {
   const { t } = useTranslation(['account', 'joining', 'emergency']);
@@ -31,6 +32,7 @@ export default function Profile(): ReactNode {
       {isMember && (
         <>
           <StreakCard />
+          <Totals />
           <MonthCalendar />
           <MenuGroup caption={t('profile.practice')}>
             <ReminderRow />
