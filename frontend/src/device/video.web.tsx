@@ -1,4 +1,11 @@
-import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { Recording, VideoProps } from './video.types';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
@@ -20,8 +27,11 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
     const video = element.current;
     listener.onSpeed(!video || video.paused ? 0 : video.playbackRate);
   };
-  // A browser may refuse to start sound by itself. The player then stays paused, and says so.
-  const play = (): void => void element.current?.play().catch(reportSpeed);
+  const play = (): void =>
+    void element.current?.play().catch(({ name }: Error) => {
+      // A browser may refuse to start sound by itself. The player then waits for a tap.
+      if (name === 'NotAllowedError') listener.onBuffering(false);
+    });
 
   useImperativeHandle(ref, () => ({
     play,
@@ -39,7 +49,11 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
     position: async () => (element.current?.readyState ? element.current.currentTime : null),
   }));
 
-  useEffect(() => announce(opening), [opening]);
+  const start = useEffectEvent(() => {
+    announce(opening);
+    play();
+  });
+  useEffect(() => start(), []);
 
   return (
     <video
@@ -47,7 +61,6 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
       src={addressOf(opening)}
       style={FILL}
       aria-hidden
-      autoPlay
       playsInline
       loop={repeat}
       onTimeUpdate={({ currentTarget }) =>

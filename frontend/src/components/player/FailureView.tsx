@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
 import { navigate } from '../../navigation/navigate';
 import { type NowPlaying, stopPlayback } from '../../services/playback/nowPlaying';
+import type { Failure } from '../../services/playback/state';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Stack';
 import { Page } from './Page';
@@ -14,10 +15,9 @@ function seeDownloads(): void {
   stopPlayback();
 }
 
-export function FailureView({ now }: { now: NowPlaying }): ReactNode {
+export function FailureView({ now, failure }: { now: NowPlaying; failure: Failure }): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const online = useOnline();
-  const failure = now.failure ?? 'interrupted';
   const title = t(`failure.${failure}.title`);
   useAnnouncement(title);
   const action =

@@ -6,7 +6,7 @@ import { FailureView } from './FailureView';
 import { FinishView } from './FinishView';
 
 export function FullPlayer({ now }: { now: NowPlaying }): ReactNode {
-  if (now.status === 'failed') return <FailureView now={now} />;
+  if (now.failure) return <FailureView now={now} failure={now.failure} />;
   if (now.status === 'ended') return <FinishView now={now} />;
   return now.session.mediaType === 'video' ? <ClassView now={now} /> : <AudioView now={now} />;
 }

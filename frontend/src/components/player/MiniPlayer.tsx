@@ -19,11 +19,8 @@ function Bar({ now }: { now: NowPlaying }): ReactNode {
   const styles = useStyles();
   const positionSec = Math.floor(usePosition());
   const { session, status, failure, completed } = now;
-  const lines: Partial<Record<typeof status, string>> = {
-    failed: t(`failure.${failure ?? 'interrupted'}.title`),
-    ended: t(completed ? 'completed' : 'finish.skippedTitle'),
-  };
-  const line = lines[status] ?? t('left', { time: formatClock(session.durationSec - positionSec) });
+  const left = t('left', { time: formatClock(session.durationSec - positionSec) });
+  const standing = status === 'ended' ? t(completed ? 'completed' : 'finish.skippedTitle') : left;
   return (
     <View role="region" aria-label={t('nowPlaying')} style={styles.dock}>
       <Row gap="xs" style={styles.row}>
@@ -38,7 +35,7 @@ function Bar({ now }: { now: NowPlaying }): ReactNode {
               {session.title}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={1} style={styles.figures}>
-              {line}
+              {failure ? t(`failure.${failure}.title`) : standing}
             </Text>
           </Column>
         </Touchable>

@@ -2,6 +2,7 @@ import type { Session } from '@respite/core/catalog/entities';
 import { t } from 'i18next';
 import { createSignal } from '../../components/signal';
 import { toast } from '../../components/toast';
+import { reportCrash } from '../../device/crashReports';
 import { DiskFullError } from '../../device/files.types';
 import { store } from '../../store';
 import { downloadOf, removeStored, removeStrayFiles, storeSession } from './stored';
@@ -21,7 +22,7 @@ const publish = (changed: Transfer[]): void => shown.set((transfers = changed));
 /** One at a time, in order, so that a program's first class is ready first. */
 let line: Promise<unknown> = Promise.resolve();
 const enqueue = (work: () => Promise<unknown>): Promise<unknown> =>
-  (line = line.then(work).catch(() => {}));
+  (line = line.then(work).catch(reportCrash));
 
 async function run({ session, stop }: Transfer): Promise<void> {
   const update = (change: Partial<Transfer>): void =>
@@ -33,7 +34,7 @@ async function run({ session, stop }: Transfer): Promise<void> {
     });
     publish(transfers.filter((one) => one.stop !== stop));
   } catch (error) {
-    await removeStrayFiles();
+    await removeStrayFiles().catch(reportCrash);
     if (stop.signal.aborted) return;
     const failure = error instanceof DiskFullError ? 'diskFull' : 'interrupted';
     update({ failure, receivedBytes: 0 });

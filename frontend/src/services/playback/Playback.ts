@@ -1,24 +1,11 @@
-import { ApiError, UnreachableError } from '@respite/core/api/error';
 import type { Session } from '@respite/core/catalog/entities';
-import { onlineManager } from '@tanstack/react-query';
-import type { Recording, VideoControls, VideoListener } from '../../device/video.types';
+import type { VideoControls, VideoListener } from '../../device/video.types';
 import { volumeBefore } from './sleepTimer';
-import { sourceOf, startOf, streamOf } from './sources';
-import { type Failure, isRunning, type PlaybackState } from './state';
+import { recordingOf, sourceOf, startOf, streamOf } from './sources';
+import { failedWith, isRunning, type Observer, openingState, type PlaybackState } from './state';
 import { Tracker } from './Tracker';
 
-interface Observer {
-  onState: (state: PlaybackState) => void;
-  onPosition: (positionSec: number) => void;
-}
-
 const MAX_RELOADS = 2;
-
-function failureOf(error: unknown): Failure {
-  if (error instanceof ApiError) return error.status === 404 ? 'withdrawn' : 'unreachable';
-  if (!(error instanceof UnreachableError)) return 'unplayable';
-  return onlineManager.isOnline() ? 'unreachable' : 'offline';
-}
 
 /** One session in the player. It lives outside React, which stops on a locked Android phone. */
 export class Playback {
@@ -33,30 +20,23 @@ export class Playback {
   private buffering = true;
   private wanted = true;
   private reloads = 0;
+  private failedSec = 0;
   private atEnd = false;
   private closed = false;
 
   constructor(session: Session, observer: Observer) {
     this.observer = observer;
-    this.state = {
-      session,
-      first: null,
-      status: 'loading',
-      failure: null,
-      completed: false,
-      sleepAt: null,
-    };
+    this.state = openingState(session);
   }
 
-  readonly attach = (video: VideoControls | null): void => {
-    this.video = video;
-  };
+  readonly attach = (video: VideoControls | null): void => void (this.video = video);
 
   readonly listener: VideoListener = {
     onPosition: (positionSec) => this.report(positionSec),
     onSpeed: (speed) => {
       this.tracker?.setSpeed((this.speed = speed));
-      if (speed > 0) this.wanted = true;
+      // The lock screen can start the player too.
+      if (speed > 0) this.goOn();
       else void this.catchUp();
       this.settle();
     },
@@ -77,9 +57,9 @@ export class Playback {
       if (this.closed) return;
       this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
       this.moveTo(start.positionSec);
-      this.update({ session, first: this.recordingOf(uri) });
+      this.update({ session, first: recordingOf(session, uri, start.positionSec) });
     } catch (error) {
-      this.update({ status: 'failed', failure: failureOf(error) });
+      this.update(failedWith(error));
     }
   }
 
@@ -88,21 +68,16 @@ export class Playback {
   }
 
   play(): void {
-    this.wanted = true;
-    if (this.state.sleepAt && this.state.sleepAt <= Date.now()) this.setSleepTimer(null);
-    if (this.atEnd) {
-      this.atEnd = false;
-      this.update({ status: 'paused' });
-      this.seek(this.tracker?.firstGapSec ?? 0);
-    }
+    this.goOn();
     if (this.state.status !== 'failed') return this.video?.play();
     this.reloads = 0;
     void (this.state.first ? this.reload() : this.open());
   }
 
   pause(): void {
+    if (!this.video) return;
     this.wanted = false;
-    this.video?.pause();
+    this.video.pause();
     this.settle();
   }
 
@@ -143,6 +118,14 @@ export class Playback {
     this.closed = true;
   }
 
+  private goOn(): void {
+    this.wanted = true;
+    if (!this.atEnd) return;
+    this.atEnd = false;
+    this.update({ status: 'paused' });
+    this.seek(this.tracker?.firstGapSec ?? 0);
+  }
+
   private report(positionSec: number): void {
     if (this.closed || this.atEnd || this.state.status === 'failed') return;
     this.checkSleepTimer();
@@ -150,7 +133,8 @@ export class Playback {
     if (isNear(this.leftSec) && !isNear(this.positionSec)) return;
     this.leftSec = null;
     if (positionSec > this.positionSec && this.speed > 0) {
-      this.reloads = 0;
+      // Only past the fault, or a broken spot in a file would reload for ever.
+      if (positionSec > this.failedSec + 1) this.reloads = 0;
       this.listener.onBuffering(false);
     }
     this.tracker?.report(positionSec);
@@ -173,11 +157,8 @@ export class Playback {
     this.report(this.state.session.durationSec);
     if (repeats) return;
     this.atEnd = true;
-    this.tracker?.setSpeed(0);
-    this.tracker?.seek(this.tracker.firstGapSec);
-    this.tracker?.save();
     // The finish waits for the completion to reach the disk, or it would first say "skipped".
-    void this.tracker?.stored.then(() => this.update({ status: 'ended' }));
+    void this.tracker?.end().then(() => this.update({ status: 'ended' }));
   }
 
   /** An expired link and a dropped connection look alike, and a fresh link mends both. */
@@ -185,9 +166,10 @@ export class Playback {
     const wasRunning = isRunning(this.state);
     await this.catchUp();
     this.tracker?.setSpeed((this.speed = 0));
+    this.failedSec = this.positionSec;
     // Loading again would start a paused player by itself.
     if (wasRunning && this.reloads++ < MAX_RELOADS) return this.reload();
-    this.update({ status: 'failed', failure: this.reloads > MAX_RELOADS ? 'unplayable' : null });
+    this.update({ status: 'failed', failure: wasRunning ? 'unplayable' : 'interrupted' });
   }
 
   private async reload(): Promise<void> {
@@ -199,23 +181,11 @@ export class Playback {
       const uri = this.reloads > 1 ? await streamOf(session) : (await sourceOf(session)).uri;
       if (this.closed) return;
       this.leftSec = 0;
-      this.video?.load(this.recordingOf(uri));
-      if (this.wanted) this.video?.play();
-      else this.video?.pause();
+      this.video?.load(recordingOf(session, uri, this.positionSec));
+      this.video?.[this.wanted ? 'play' : 'pause']();
     } catch (error) {
-      this.update({ status: 'failed', failure: failureOf(error) });
+      this.update(failedWith(error));
     }
-  }
-
-  private recordingOf(uri: string): Recording {
-    const { title, topic, coverUrl } = this.state.session;
-    return {
-      uri,
-      startSec: this.positionSec,
-      title,
-      artist: topic,
-      artworkUri: coverUrl ?? undefined,
-    };
   }
 
   private moveTo(positionSec: number): void {
@@ -224,7 +194,7 @@ export class Playback {
   }
 
   private settle(): void {
-    if (this.state.status === 'ended' || this.state.status === 'failed') return;
+    if (this.atEnd || this.state.status === 'failed') return;
     const moving = this.speed > 0 ? 'playing' : 'paused';
     const status = this.buffering && this.wanted ? 'loading' : moving;
     if (status !== this.state.status) this.update({ status });

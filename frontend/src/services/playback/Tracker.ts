@@ -21,8 +21,6 @@ const SEND_EVERY_MS = 30_000;
 
 /** Turns one playthrough's reports into a saved position and, once, a completion. */
 export class Tracker {
-  /** Settles once any completion is on disk. */
-  stored = Promise.resolve();
   private readonly session: Session;
   private readonly onCompleted: () => void;
   private head: Playhead;
@@ -32,6 +30,7 @@ export class Tracker {
   private savedAt = Date.now();
   private sentAt = Date.now();
   private moved = false;
+  private stored = Promise.resolve();
 
   constructor(
     session: Session,
@@ -96,6 +95,14 @@ export class Tracker {
     if (!send) return;
     this.sentAt = this.savedAt;
     void sendPractice();
+  }
+
+  /** Leaves an unfinished playthrough at what was skipped. Settles once any completion is on disk. */
+  end(): Promise<void> {
+    this.setSpeed(0);
+    this.seek(this.firstGapSec);
+    this.save();
+    return this.stored;
   }
 
   private complete(at: Date): void {

@@ -5,11 +5,12 @@ import { practiceApi, type Playthrough } from '@respite/core/practice/api';
 import { isComplete } from '@respite/core/practice/played-time';
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { files } from '../../device/files';
+import type { Recording } from '../../device/video.types';
 import { store } from '../../store';
 import { api } from '../api';
 import { downloadOf, removeStored, storedCaptions, withStoredPictures } from '../downloads/stored';
 
-export type Start = Pick<Playthrough, 'positionSec' | 'played'>;
+type Start = Pick<Playthrough, 'positionSec' | 'played'>;
 
 /** A poor connection must not hold up a class that is already on the device. */
 const POSITION_WAIT_MS = 1500;
@@ -32,6 +33,11 @@ export async function sourceOf(session: Session): Promise<{ uri: string; session
     await removeStored([session.id]);
   }
   return { uri: await streamOf(session), session };
+}
+
+export function recordingOf(session: Session, uri: string, startSec: number): Recording {
+  const { title, topic, coverUrl } = session;
+  return { uri, startSec, title, artist: topic, artworkUri: coverUrl ?? undefined };
 }
 
 async function serverPlaythrough(id: string): Promise<Playthrough | null> {

@@ -1,8 +1,9 @@
+import { ApiError, UnreachableError } from '@respite/core/api/error';
 import type { Session } from '@respite/core/catalog/entities';
+import { onlineManager } from '@tanstack/react-query';
 import type { Recording } from '../../device/video.types';
 
-/** `offline` and `unreachable` can mend themselves; `withdrawn` and `unplayable` cannot. */
-export type Failure = 'offline' | 'unreachable' | 'withdrawn' | 'unplayable';
+export type Failure = 'offline' | 'unreachable' | 'interrupted' | 'withdrawn' | 'unplayable';
 
 export interface PlaybackState {
   session: Session;
@@ -18,3 +19,29 @@ export interface PlaybackState {
 
 export const isRunning = ({ status }: PlaybackState): boolean =>
   status === 'playing' || status === 'loading';
+
+export interface Observer {
+  onState: (state: PlaybackState) => void;
+  onPosition: (positionSec: number) => void;
+}
+
+export function openingState(session: Session): PlaybackState {
+  return {
+    session,
+    first: null,
+    status: 'loading',
+    failure: null,
+    completed: false,
+    sleepAt: null,
+  };
+}
+
+function failureOf(error: unknown): Failure {
+  if (error instanceof ApiError) return error.status === 404 ? 'withdrawn' : 'unreachable';
+  if (!(error instanceof UnreachableError)) return 'unplayable';
+  return onlineManager.isOnline() ? 'unreachable' : 'offline';
+}
+
+export function failedWith(error: unknown): Partial<PlaybackState> {
+  return { status: 'failed', failure: failureOf(error) };
+}
