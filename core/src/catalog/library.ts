@@ -62,9 +62,11 @@ export function sessionsOf(library: Library, ids: readonly string[]): Session[] 
   return ids.flatMap((id) => library.sessionById.get(id) ?? []);
 }
 
-export function themeOf(
-  library: Library,
-  { category, topic }: Session | Program,
-): Theme | undefined {
-  return category === 'yoga' ? library.themes.find((theme) => theme.topic === topic) : undefined;
+/** The yoga theme that a program is the whole of. Members then see the theme's page for it. */
+export function themeOf(library: Library, program: Program): Theme | undefined {
+  const classes = library.classesByTopic.get(program.topic);
+  const whole =
+    classes?.length === program.sessionIds.length &&
+    classes.every(({ programId }) => programId === program.id);
+  return whole ? library.themes.find(({ topic }) => topic === program.topic) : undefined;
 }

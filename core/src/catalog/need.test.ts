@@ -10,7 +10,7 @@ const library = sampleLibrary([
   sampleSession('wall', { areas: ['legs'], level: 'advanced', traits: ['no-mat', 'no-kneeling'] }),
   sampleSession('jog', { category: 'fitness', areas: ['wrists'], traits: ['no-wrists'] }),
 ]);
-const anything: Need = { areas: [], minutes: null, level: 'beginner', traits: [] };
+const anything: Need = { areas: [], minutes: Infinity, level: 'beginner', traits: [] };
 
 test.each<[Partial<Need>, string, string[]]>([
   [{ areas: ['lower-back'] }, 'back', []],

@@ -5,8 +5,7 @@ import type { Area, Level, Trait } from './vocabulary';
 /** The answers to "What do you need now?". */
 export interface Need {
   areas: readonly Area[];
-  /** Null when time is no limit. */
-  minutes: number | null;
+  minutes: number;
   level: Level;
   traits: readonly Trait[];
 }
@@ -29,7 +28,7 @@ export function matchNeed(library: Library, need: Need, practice: Practice): Mat
     need.areas.filter((area) => session.areas.includes(area)).length;
   const elsewhere = (session: Session): boolean => need.areas.length > 0 && eased(session) === 0;
   const overrun = ({ durationSec }: Session): number =>
-    Math.max(0, minutesOf(durationSec) - (need.minutes ?? Infinity));
+    Math.max(0, minutesOf(durationSec) - need.minutes);
   const above = ({ level }: Session): number => rankOf(level) - rankOf(need.level);
 
   const session = cheapest(

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { levelOf, nextAfter, nextInTheme, sessionToContinue } from './next-class';
+import { levelOf, nextAfter, nextInProgram, nextInTheme, sessionToContinue } from './next-class';
 import { sampleLibrary, samplePractice, sampleSession } from './test/sample';
 import type { Feel } from './vocabulary';
 
@@ -42,6 +42,14 @@ describe('the next class of a theme', () => {
       reason,
     });
   });
+});
+
+test.each([
+  [[], 'back1', 'start'],
+  [['back1', 'back2'], 'back1b', 'next'],
+  [ALL_BACK, 'back1', 'again'],
+])('a program with %j ticked goes on with %s (%s)', (completed, id, reason) => {
+  expect(nextInProgram(back, samplePractice(completed))).toMatchObject({ session: { id }, reason });
 });
 
 describe('what follows a class', () => {

@@ -26,7 +26,7 @@ export function pathOf(library: Library, session: Session): Session[] {
   return (session.category === 'yoga' && library.classesByTopic.get(session.topic)) || [];
 }
 
-export function firstUnticked(path: readonly Session[], practice: Practice): Session | undefined {
+function firstUnticked(path: readonly Session[], practice: Practice): Session | undefined {
   return path.find(({ id }) => !practice.completedIds.has(id));
 }
 
@@ -34,6 +34,19 @@ export interface Suggestion {
   session: Session;
   /** `again` is a class already ticked. */
   reason: 'start' | 'next' | 'harder' | 'gentler' | 'again';
+}
+
+/** A program is taken in order, and starts over once it is finished. */
+export function nextInProgram(
+  path: readonly Session[],
+  practice: Practice,
+): Suggestion | undefined {
+  const session = firstUnticked(path, practice);
+  if (!session) return path[0] && { session: path[0], reason: 'again' };
+  return {
+    session,
+    reason: path.some(({ id }) => practice.completedIds.has(id)) ? 'next' : 'start',
+  };
 }
 
 /**

@@ -14,7 +14,8 @@ export interface ListingRowProps {
   onPress: () => void;
   /** A few words above the title, such as why it is suggested. */
   overline?: string;
-  done?: boolean;
+  /** 'shown-beside' names it as completed, and leaves the tick to the caller. */
+  done?: boolean | 'shown-beside';
   /** Draws the eye to it among others. */
   accent?: boolean;
   /** A control of its own, at the end of the row. */
@@ -50,7 +51,7 @@ export function ListingRow({
             {facts}
           </Text>
         </Column>
-        {done && <Icon name="check-circle" color="success" />}
+        {done === true && <Icon name="check-circle" color="success" />}
       </Touchable>
       {right ? <View style={styles.right}>{right}</View> : null}
     </Card>

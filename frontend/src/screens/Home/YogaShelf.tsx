@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NeedCard } from '../../components/catalog/NeedCard';
+import { Shelf } from '../../components/catalog/Shelf';
+import { ThemeCard } from '../../components/catalog/ThemeCard';
+import { Section } from '../../components/Section';
+import { navigate } from '../../navigation/navigate';
+import { useCatalog } from '../../services/catalog';
+
+const SHOWN = 8;
+
+export function YogaShelf(): ReactNode {
+  const { t } = useTranslation('catalog');
+  const library = useCatalog().data;
+  if (!library?.themes.length) return null;
+  return (
+    <Section
+      title={t('home.yoga')}
+      action={{ label: t('home.allYoga'), onPress: () => navigate('Yoga') }}
+    >
+      <Shelf>
+        {library.themes.slice(0, SHOWN).map((theme) => (
+          <ThemeCard key={theme.id} library={library} theme={theme} style={{ width: 156 }} />
+        ))}
+      </Shelf>
+      <NeedCard />
+    </Section>
+  );
+}

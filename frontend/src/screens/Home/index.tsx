@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { NextAppointmentCard } from '../../components/booking/NextAppointmentCard';
+import { SuggestedClassCard } from '../../components/call/SuggestedClassCard';
+import { CatalogView } from '../../components/catalog/CatalogView';
+import { ActiveChallengeCard } from '../../components/challenge/ActiveChallengeCard';
+import { StreakCard } from '../../components/progress/StreakCard';
+import { Screen } from '../../components/Screen';
+import { queryClient } from '../../services/queryClient';
+import { ContinueSection } from './ContinueSection';
+import { GreetingCard } from './GreetingCard';
+import { TodayCard } from './TodayCard';
+import { YogaShelf } from './YogaShelf';
+
+export default function Home(): ReactNode {
+  return (
+    <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <GreetingCard />
+      <NextAppointmentCard />
+      <CatalogView>{() => <TodayCard />}</CatalogView>
+      <StreakCard />
+      <ContinueSection />
+      <SuggestedClassCard />
+      <ActiveChallengeCard />
+      <YogaShelf />
+    </Screen>
+  );
+}
