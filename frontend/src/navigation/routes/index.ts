@@ -6,6 +6,7 @@ import { catalogRoutes, type CatalogParams } from './catalog';
 import { challengesRoutes, type ChallengesParams } from './challenges';
 import { chatRoutes, type ChatParams } from './chat';
 import { playerRoutes, type PlayerParams } from './player';
+import { reminderRoutes, type ReminderParams } from './reminder';
 
 export type Params = AccountParams &
   BookingParams &
@@ -13,7 +14,8 @@ export type Params = AccountParams &
   CatalogParams &
   ChallengesParams &
   ChatParams &
-  PlayerParams;
+  PlayerParams &
+  ReminderParams;
 export type RouteName = keyof Params;
 
 export const routes: Record<RouteName, Route> = {
@@ -24,6 +26,7 @@ export const routes: Record<RouteName, Route> = {
   ...challengesRoutes,
   ...chatRoutes,
   ...playerRoutes,
+  ...reminderRoutes,
 };
 
 export function routesFor(audience: Audience): RouteName[] {

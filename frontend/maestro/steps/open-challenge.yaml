@@ -1,0 +1,4 @@
+appId: app.respite
+---
+- tapOn: Team.*
+- tapOn: Four weeks of walking.*

@@ -1,0 +1,5 @@
+appId: app.respite
+---
+- clearKeychain
+- launchApp:
+    clearState: true
