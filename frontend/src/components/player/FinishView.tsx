@@ -6,10 +6,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../services/account';
-import { type NowPlaying, stopPlayback } from '../../services/playback/nowPlaying';
+import { type NowPlaying, startPlayback, stopPlayback } from '../../services/playback/nowPlaying';
 import { useProgress } from '../../services/progress';
 import { useTheme } from '../../theme';
 import { Button } from '../Button';
+import { AfterClass } from '../catalog/AfterClass';
 import { EmptyState } from '../EmptyState';
 import { Icon, IconTile } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -58,6 +59,7 @@ function WellDone({ now }: { now: NowPlaying }): ReactNode {
         </Column>
         <Streak />
       </Column>
+      <AfterClass session={now.session} onPlay={startPlayback} />
     </Page>
   );
 }
