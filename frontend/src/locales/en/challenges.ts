@@ -36,7 +36,7 @@ export const challenges = {
   },
   leaderboard: {
     title: 'Leaderboard',
-    hint: 'A team’s score is its average per member.',
+    hint: { steps: 'Average steps per member', distance_m: 'Average kilometres per member' },
     hiddenHint: 'Another team’s score shows once {{minimum}} of its people contribute.',
     yours: 'Your team',
     hidden: 'Not shown yet',

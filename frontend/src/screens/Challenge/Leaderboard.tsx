@@ -2,6 +2,7 @@ import type { ChallengeDetail } from '@respite/core/challenges/api';
 import { MIN_GROUP_SIZE } from '@respite/core/challenges/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -24,7 +25,10 @@ export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): Reac
   const scores = leaderboard.map(({ score }) => score);
   return (
     <Section title={t('leaderboard.title')}>
-      <Card style={{ padding: space.sm }}>
+      <Card style={{ padding: space.sm, gap: 0 }}>
+        <Text variant="caption" color="secondary" style={styles.unit}>
+          {t(`leaderboard.hint.${metric}`)}
+        </Text>
         <Column role="list" gap="none">
           {rows.map((standing) => (
             <TeamRow
@@ -45,10 +49,15 @@ export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): Reac
           />
         )}
       </Card>
-      <Text variant="caption" color="secondary">
-        {t('leaderboard.hint')}{' '}
-        {scores.includes(null) && t('leaderboard.hiddenHint', { minimum: MIN_GROUP_SIZE })}
-      </Text>
+      {scores.includes(null) && (
+        <Text variant="caption" color="secondary">
+          {t('leaderboard.hiddenHint', { minimum: MIN_GROUP_SIZE })}
+        </Text>
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  unit: { paddingHorizontal: space.md, paddingVertical: space.sm, textAlign: 'right' },
+});

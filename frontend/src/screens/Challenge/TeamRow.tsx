@@ -2,7 +2,7 @@ import type { Metric, Standing } from '@respite/core/challenges/rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { amountOf } from '../../components/challenge/wording';
+import { amountOf, figureOf } from '../../components/challenge/wording';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -59,7 +59,7 @@ export function TeamRow({ standing: { name, score }, metric, place, own }: Props
         color={score === null ? 'secondary' : 'text'}
         style={styles.amount}
       >
-        {amount}
+        {score === null ? amount : figureOf(metric, score)}
       </Text>
     </Row>
   );
