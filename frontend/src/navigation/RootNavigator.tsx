@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,8 +12,10 @@ import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigate';
 import { FIRST_SCREEN, routes, routesFor, TABS } from './routes';
 import { loadScreen, screensOf, Stack } from './screens';
-import { SignedInEffects } from './SignedInEffects';
 import type { Audience } from './types';
+
+// The player, calls and chat weigh nothing on a visitor's first screen.
+const SignedInEffects = lazy(() => import('./SignedInEffects'));
 
 function AudienceNavigator({ audience }: { audience: Audience }): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +61,11 @@ function AudienceNavigator({ audience }: { audience: Audience }): ReactNode {
         {TABS[audience] && <Stack.Screen name="Tabs" component={MainTabs} />}
         {screensOf(routesFor(audience).filter((name) => !routes[name].tab))}
       </Stack.Navigator>
-      {ready && TABS[audience] && <SignedInEffects audience={audience} />}
+      {ready && TABS[audience] && (
+        <Suspense>
+          <SignedInEffects audience={audience} />
+        </Suspense>
+      )}
     </NavigationContainer>
   );
 }

@@ -11,7 +11,7 @@ import { keepConnected } from '../services/socket';
 import type { Audience } from './types';
 
 /** What runs for as long as someone is in the app, whichever screen is showing. */
-export function SignedInEffects({ audience }: { audience: Audience }): ReactNode {
+export default function SignedInEffects({ audience }: { audience: Audience }): ReactNode {
   useEffect(keepConnected, []);
   return (
     <>

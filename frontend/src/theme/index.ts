@@ -1,5 +1,11 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { dark, darkGradients, darkTints, light, lightGradients, lightTints } from './colors';
 
 export { covers, type ColorName, type Tone } from './colors';
@@ -16,12 +22,16 @@ export const radius = {
 } as const;
 export const layout = { maxWidth: 600, formWidth: 420, touch: 44 } as const;
 
+/** A browser would show a serif until the file arrives. */
+const family = (weight: string): string =>
+  Platform.OS === 'web' ? `RespiteApp-${weight}, system-ui, sans-serif` : `RespiteApp-${weight}`;
+
 export const fonts = {
-  regular: 'RespiteApp-Regular',
-  medium: 'RespiteApp-Medium',
-  semiBold: 'RespiteApp-SemiBold',
-  bold: 'RespiteApp-Bold',
-  extraBold: 'RespiteApp-ExtraBold',
+  regular: family('Regular'),
+  medium: family('Medium'),
+  semiBold: family('SemiBold'),
+  bold: family('Bold'),
+  extraBold: family('ExtraBold'),
 };
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
