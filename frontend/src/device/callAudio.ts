@@ -1,8 +1,9 @@
-import { DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { RTCPeerConnection } from 'react-native-webrtc';
 import { LEVEL_EVERY_MS, type CallAudio } from './callAudio.types';
 import { reportCrash } from './crashReports';
+import { permissions } from './permissions';
 import type { Track } from './webrtc.types';
 
 interface AndroidRoutes {
@@ -35,9 +36,7 @@ async function connectToSelf(sender: RTCPeerConnection, sink: RTCPeerConnection,
 
 async function enterCallMode(onSpeaker: (on: boolean) => void): Promise<void> {
   // Without it, from Android 12 on, someone wearing earbuds would be played over the loudspeaker.
-  if (Platform.OS === 'android' && Platform.Version >= 31) {
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
-  }
+  await permissions.request('headset');
   // In `audio` mode the proximity sensor blanks the screen, which may be showing the other side.
   InCallManager.start({ media: 'video' });
   if (Platform.OS === 'ios') {

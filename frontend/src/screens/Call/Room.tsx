@@ -48,6 +48,7 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
       confirmLabel: t('hangUp.confirm'),
       cancelLabel: t('hangUp.cancel'),
       destructive: true,
+      scheme: 'dark',
     });
     if (sure) onExit('hungUp');
   }
