@@ -1,7 +1,7 @@
 import type { Session } from '@respite/core/catalog/entities';
 import type { VideoControls, VideoListener } from '../../device/video.types';
 import { volumeBefore } from './sleepTimer';
-import { recordingOf, sourceOf, startOf, streamOf } from './sources';
+import { forgetStream, recordingOf, sourceOf, startOf, streamOf } from './sources';
 import { failedWith, isRunning, type Observer, openingState, type PlaybackState } from './state';
 import { Tracker } from './Tracker';
 
@@ -177,6 +177,7 @@ export class Playback {
     this.update({ status: 'loading', failure: null });
     try {
       const { session } = this.state;
+      forgetStream(session);
       // The second try passes over a download, which may be what is broken.
       const uri = this.reloads > 1 ? await streamOf(session) : (await sourceOf(session)).uri;
       if (this.closed) return;

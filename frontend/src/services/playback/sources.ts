@@ -9,15 +9,26 @@ import type { Recording } from '../../device/video.types';
 import { store } from '../../store';
 import { api } from '../api';
 import { downloadOf, removeStored, storedCaptions, withStoredPictures } from '../downloads/stored';
+import { queryClient } from '../queryClient';
 
 type Start = Pick<Playthrough, 'positionSec' | 'played'>;
 
 /** A poor connection must not hold up a class that is already on the device. */
 const POSITION_WAIT_MS = 1500;
 
-export async function streamOf({ id }: Session): Promise<string> {
-  if (!onlineManager.isOnline()) throw new UnreachableError();
-  return (await api.call(catalogApi.media, { params: { id } })).url;
+/** Asks at once, or gives an answer fetched in the last half minute. */
+function recently<Answer>(queryKey: string[], queryFn: () => Promise<Answer>): Promise<Answer> {
+  if (!onlineManager.isOnline()) return Promise.reject(new UnreachableError());
+  return queryClient.fetchQuery({ queryKey, queryFn, networkMode: 'always', retry: false });
+}
+
+export async function streamOf({ id, mediaKey }: Session): Promise<string> {
+  const link = () => api.call(catalogApi.media, { params: { id } });
+  return (await recently(['media', id, mediaKey], link)).url;
+}
+
+export function forgetStream({ id }: Session): void {
+  queryClient.removeQueries({ queryKey: ['media', id] });
 }
 
 /** The download if there is one, and otherwise a signed link. */
@@ -41,10 +52,18 @@ export function recordingOf(session: Session, uri: string, startSec: number): Re
 }
 
 async function serverPlaythrough(id: string): Promise<Playthrough | null> {
-  if (!onlineManager.isOnline()) return null;
-  const signal = AbortSignal.timeout(POSITION_WAIT_MS);
-  const answer = await api.call(practiceApi.position, { params: { id }, signal }).catch(() => null);
+  const answer = await recently(['position', id], () =>
+    api.call(practiceApi.position, {
+      params: { id },
+      signal: AbortSignal.timeout(POSITION_WAIT_MS),
+    }),
+  ).catch(() => null);
   return answer?.playthrough ?? null;
+}
+
+/** Fetches ahead what a tap on Play would wait for. */
+export function warmUp(session: Session): void {
+  void Promise.allSettled([streamOf(session), serverPlaythrough(session.id)]);
 }
 
 /** The newest playthrough, from this device or another, even when that is a rewind. */
