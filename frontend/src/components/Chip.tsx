@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { haptics } from '../device/haptics';
-import { layout, makeStyles, radius, space } from '../theme';
+import { alpha, layout, makeStyles, radius, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -56,7 +56,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: alpha(colors.outline, 0.35),
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },

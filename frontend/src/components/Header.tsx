@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { goBack } from '../navigation/navigate';
 import { routes, type RouteName } from '../navigation/routes';
 import { space } from '../theme';
@@ -22,7 +22,7 @@ export function Header({ title, subtitle, right, onBack = goBack }: HeaderProps)
   const { t } = useTranslation();
   const name = useRoute().name as RouteName;
   const back = routes[name].tab === name ? null : onBack;
-  if (!title && !right && !back) return null;
+  if (!title && !right && !back) return <View style={styles.none} />;
   return (
     <Row gap="xs" style={styles.header}>
       {back && (
@@ -51,6 +51,7 @@ export function Header({ title, subtitle, right, onBack = goBack }: HeaderProps)
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { minHeight: 68, paddingHorizontal: space.lg, paddingVertical: space.md },
+  none: { height: space.md },
   back: { marginLeft: -10 },
 });
