@@ -3,6 +3,7 @@ import type { Library } from '@respite/core/catalog/library';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { api } from '../../services/api';
 import { useCatalog } from '../../services/catalog';
 import { Button } from '../Button';
@@ -26,9 +27,7 @@ function Choices({
 }): ReactNode {
   const { t } = useTranslation('call');
   const [query, setQuery] = useState('');
-  const found = library.sessions.filter(({ title }) =>
-    title.toLowerCase().includes(query.toLowerCase()),
-  );
+  const found = useCatalogSearch(library, query) ?? library.sessions;
   const sessions = found
     .flatMap(({ id }) => library.sessionById.get(id) ?? [])
     .slice(0, MOST_SHOWN);
