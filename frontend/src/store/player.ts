@@ -22,7 +22,7 @@ interface PlayerState {
   captionsOn: boolean;
 }
 
-const initialState: PlayerState = { queue: [], playthroughs: {}, downloads: {}, captionsOn: false };
+const initialState: PlayerState = { queue: [], playthroughs: {}, downloads: {}, captionsOn: true };
 
 const isSame = (one: NewCompletion, other: NewCompletion): boolean =>
   one.sessionId === other.sessionId && one.completedAt === other.completedAt;

@@ -64,9 +64,9 @@ export function Transport({ now, compact }: { now: NowPlaying; compact?: boolean
   const { t } = useTranslation('player');
   const { playback, session } = now;
   const dim = session.category === 'sleep';
-  const side = { size: 56, color: dim ? 'secondary' : 'text' } as const;
+  const side = { size: compact ? 48 : 56, color: dim ? 'secondary' : 'text' } as const;
   return (
-    <Row justify="center" gap={session.chapters.length > 0 ? 'xs' : 'xxl'}>
+    <Row justify="center" gap={compact || session.chapters.length > 0 ? 'xs' : 'xxl'}>
       <PoseButton now={now} to="previous" />
       <IconButton
         {...side}
@@ -76,7 +76,7 @@ export function Transport({ now, compact }: { now: NowPlaying; compact?: boolean
       />
       <PlayPause
         now={now}
-        size={compact ? 56 : 72}
+        size={compact ? 48 : 72}
         color={dim ? 'brand' : 'onBrand'}
         fill={dim ? 'inset' : 'brand'}
       />

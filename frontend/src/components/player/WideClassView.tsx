@@ -44,25 +44,26 @@ export function WideClassView({ now }: { now: NowPlaying }): ReactNode {
         onPress={wake}
         style={StyleSheet.absoluteFill}
       />
-      <Column gap="sm" grow style={styles.overlay}>
-        <Row align="flex-start" justify="space-between" grow style={styles.passive}>
+      <Column gap="sm" grow style={[styles.overlay, styles.open]}>
+        <Row align="flex-start" justify="space-between" style={styles.passive}>
           <CurrentPose session={session} over />
           <NextPose session={session} over />
         </Row>
-        <Captions session={session} plate />
-        <View style={[styles.panel, !shown && styles.hidden]}>
-          <Timeline now={now} />
-          <Row>
-            <Row gap="sm" grow>
-              <MinimiseButton />
-              <CloseButton now={now} />
-            </Row>
-            <Transport now={now} compact />
-            <Row grow justify="flex-end">
-              <Options now={now} compact />
-            </Row>
+        <Column align="flex-start" grow style={styles.open}>
+          <Row gap="none" style={[styles.panel, !shown && styles.hidden]}>
+            <MinimiseButton />
+            <CloseButton now={now} />
           </Row>
-        </View>
+        </Column>
+        <Captions session={session} plate />
+        {/* One low row, so that a pose on the floor stays in view. */}
+        <Row gap="sm" style={[styles.panel, !shown && styles.hidden]}>
+          <Transport now={now} compact />
+          <Column grow>
+            <Timeline now={now} />
+          </Column>
+          <Options now={now} compact />
+        </Row>
       </Column>
     </View>
   );
@@ -70,12 +71,12 @@ export function WideClassView({ now }: { now: NowPlaying }): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
-  overlay: { padding: space.md, pointerEvents: 'box-none' },
+  overlay: { padding: space.sm },
+  open: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   panel: {
-    paddingHorizontal: space.lg,
-    paddingBottom: space.sm,
-    borderRadius: radius.cover,
+    padding: space.xs,
+    borderRadius: radius.card,
     backgroundColor: alpha(colors.page, 0.88),
   },
   hidden: { position: 'absolute', opacity: 0, pointerEvents: 'none' },

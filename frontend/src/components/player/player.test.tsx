@@ -154,11 +154,12 @@ test('a class shows its pose, the time left in it, the next one and its captions
   expect(screen.getByText('0:40')).toBeOnTheScreen();
 
   await press('Next pose');
-  await fireEvent.press(screen.getByRole('switch', { name: 'Captions' }));
   expect(player).toMatchObject({ playing: true, positionSec: 60 });
   expect(screen.getByText('Pose 2 of 3')).toBeOnTheScreen();
   expect(screen.getByText('Rest')).toBeOnTheScreen();
   expect(await screen.findByText('Lift your chest.')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole('switch', { name: 'Captions' }));
+  expect(screen.queryByText('Lift your chest.')).toBeNull();
 
   await press('Previous pose');
   expect(player.positionSec).toBe(0);
