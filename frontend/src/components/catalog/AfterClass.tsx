@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePractice } from '../../hooks/usePractice';
 import { useCatalog } from '../../services/catalog';
 import { addMark } from '../../services/marks';
+import { space } from '../../theme';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Column, Row } from '../Stack';
@@ -19,7 +20,7 @@ export function DifficultyFeedback({ session }: { session: Session }): ReactNode
   const given = usePractice().feedback.find(({ sessionId }) => sessionId === session.id);
   if (!session.level || !['yoga', 'fitness'].includes(session.category)) return null;
   return (
-    <Card style={{ gap: 6 }}>
+    <Card style={{ gap: 6, paddingHorizontal: space.sm }}>
       <Text variant="h4" center>
         {t('after.question')}
       </Text>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { Chip } from '../Chip';
 import type { IconName } from '../Icon';
-import { Row } from '../Stack';
 
 interface Props<Value> {
   label: string;
@@ -22,7 +23,7 @@ export function ChipGroup<Value extends string>({
   onChange,
 }: Props<Value>): ReactNode {
   return (
-    <Row wrap gap="sm" role="group" aria-label={label} style={{ rowGap: 0 }}>
+    <View role="group" aria-label={label} style={styles.group}>
       {values.map((value) => {
         const selected = chosen.includes(value);
         return (
@@ -37,6 +38,11 @@ export function ChipGroup<Value extends string>({
           />
         );
       })}
-    </Row>
+    </View>
   );
 }
+
+// A chip's touch target is taller than the chip, which spaces the rows.
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -38,19 +38,21 @@ export function Cover({
   const place = themes.findIndex(({ topic }) => category === 'yoga' && topic === item.topic);
   const pair = covers[place < 0 ? PAIR_OF[category] : place % covers.length] ?? covers[0];
   const uri = item.coverUrl ?? themes[place]?.coverUrl;
+  // A JPEG is a photograph, which fills the frame. A drawing is shown whole.
+  const photo = uri?.includes('.jpg?');
   return (
     <Gradient colors={pair} style={[styles.cover, style]}>
-      <View style={styles.disc}>
-        {!uri && <Icon name={CATEGORY_ICONS[category]} size={iconSize} color="ink" />}
-      </View>
       {uri ? (
-        // A JPEG is a photograph, which fills the frame. A drawing is shown whole.
         <Picture
           uri={uri}
-          fit={uri.includes('.jpg?') ? 'cover' : 'contain'}
-          style={StyleSheet.absoluteFill}
+          fit={photo ? 'cover' : 'contain'}
+          style={photo ? StyleSheet.absoluteFill : styles.drawing}
         />
-      ) : null}
+      ) : (
+        <View style={styles.disc}>
+          <Icon name={CATEGORY_ICONS[category]} size={iconSize} color="ink" />
+        </View>
+      )}
       {children}
     </Gradient>
   );
@@ -63,6 +65,7 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radius.field,
   },
+  drawing: { width: '94%', height: '94%' },
   disc: {
     height: '78%',
     aspectRatio: 1,

@@ -2,7 +2,7 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, space } from '../../theme';
 import { Card } from '../Card';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 import { Text } from '../Text';
 import { Cover } from './Cover';
 
@@ -40,7 +40,7 @@ export function CoverCard({
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={3}>
+        <Text variant="caption" color="secondary" numberOfLines={4}>
           {line}
         </Text>
       </Column>
@@ -50,17 +50,18 @@ export function CoverCard({
 
 /** Lays cards out in two columns. */
 export function CardGrid({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Row wrap align="stretch" justify="space-between" gap="none" style={styles.grid}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.grid}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   card: { width: '48.3%', padding: 0, gap: 0, borderRadius: radius.cover },
   cover: { borderRadius: 0, borderTopLeftRadius: radius.cover, borderTopRightRadius: radius.cover },
   badge: { position: 'absolute', top: space.sm, right: space.sm },
-  words: { padding: space.md, rowGap: 2 },
-  grid: { rowGap: space.md },
+  words: { padding: space.md },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.md,
+  },
 });

@@ -25,7 +25,7 @@ export function PathScreen({
   ...panel
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation('catalog');
-  const play = usePlay();
+  const play = usePlay(next?.session);
   const { completedIds } = usePractice();
   const total = sessions.length;
   const done = sessions.filter(({ id }) => completedIds.has(id)).length;

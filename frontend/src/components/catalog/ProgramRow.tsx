@@ -24,7 +24,7 @@ export function ProgramRow({ library, program, completedIds, overline }: Props):
     <ListingRow
       item={program}
       overline={overline}
-      facts={dotted(size, t(`category.${program.category}`))}
+      facts={dotted(t(theme ? 'yoga.theme' : 'explore.program'), size)}
       done={done === total}
       onPress={() =>
         theme

@@ -90,6 +90,7 @@ export const catalog = {
     all: 'All',
     favourites: 'Favourites',
     programs: 'Programs',
+    program: 'Program',
     allSessions: 'Sessions',
     results_one: '{{count}} result',
     results_other: '{{count}} results',
@@ -120,6 +121,7 @@ export const catalog = {
   yoga: {
     subtitle: 'Short classes for where you feel it',
     themes: 'Themes',
+    theme: 'Yoga theme',
     themeCount_one: '{{count}} theme',
     themeCount_other: '{{count}} themes',
     allClasses: 'All classes',
@@ -127,7 +129,7 @@ export const catalog = {
   },
   need: {
     title: 'What do you need now?',
-    invitation: 'Say where it is tight. Get a class that fits.',
+    invitation: 'A class for where it feels tight',
     where: 'Where is it tight?',
     time: 'How long do you have?',
     anyTime: 'Any',

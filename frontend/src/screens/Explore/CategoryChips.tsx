@@ -6,6 +6,8 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Stack';
 import type { Selection } from './rows';
 
+const YOGA_FIRST = [...new Set(['yoga', ...CATEGORIES] as const)];
+
 interface Props {
   selection: Selection;
   onChange: (selection: Selection) => void;
@@ -35,7 +37,7 @@ export const CategoryChips = memo(function CategoryChips({
           selected={Boolean(favourites)}
           onPress={choose({ favourites: true })}
         />
-        {CATEGORIES.map((each) => (
+        {YOGA_FIRST.map((each) => (
           <Chip
             key={each}
             role="radio"

@@ -18,7 +18,7 @@ export function CategoryGrid({ library, onChoose }: Props): ReactNode {
   return (
     <CardGrid>
       <CoverCard
-        item={library.themes[1] ?? library.themes[0] ?? { category: 'yoga' }}
+        item={library.themes[1] ?? sessionsIn('yoga')[0] ?? { category: 'yoga' }}
         title={t('category.yoga')}
         line={dotted(
           t('classes', { count: sessionsIn('yoga').length }),
@@ -30,8 +30,8 @@ export function CategoryGrid({ library, onChoose }: Props): ReactNode {
       {CATEGORIES.filter((category) => category !== 'yoga').map((category) => (
         <CoverCard
           key={category}
-          item={{ category }}
-          coverHeight={84}
+          item={sessionsIn(category)[0] ?? { category }}
+          coverHeight={96}
           title={t(`category.${category}`)}
           line={t('sessions', { count: sessionsIn(category).length })}
           onPress={() => onChoose(category)}

@@ -26,15 +26,15 @@ export function poolOf(
   return found ?? [...programs, ...library.sessions];
 }
 
-/** Programs first. Workouts go under their objective, and yoga classes under their theme. */
+/** Workouts go under their objective, and yoga classes under their theme. */
 export function withHeadings(
   t: TFunction<'catalog'>,
   listings: Listing[],
   { category }: Filters,
 ): Row[] {
   function headingOf(listing: Listing): string {
-    if ('sessionIds' in listing) return t('explore.programs');
     if (category === 'fitness') return listing.objective ?? t('explore.otherObjective');
+    if ('sessionIds' in listing) return t('explore.programs');
     return category === 'yoga' ? listing.topic : t('explore.allSessions');
   }
   const groups = new Map<string, Row[]>();

@@ -23,8 +23,8 @@ const PLAY_SIZE = 60;
 
 export function TodayCard(): ReactNode {
   const { t } = useTranslation('catalog');
-  const play = usePlay();
   const recommendation = useRecommendation();
+  const play = usePlay(recommendation?.session);
   const history = useSessionHistory();
   if (!recommendation) return <Skeleton height={310} />;
   const { session, reason } = recommendation;
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.cover,
   },
   badge: { position: 'absolute', top: space.md, left: space.md },
-  words: { padding: space.lg, paddingRight: PLAY_SIZE + space.xxl, rowGap: 2 },
+  words: { padding: space.lg, paddingRight: PLAY_SIZE + space.xxl },
   play: {
     position: 'absolute',
     top: COVER_HEIGHT,

@@ -20,7 +20,7 @@ export function YogaShelf(): ReactNode {
     >
       <Shelf>
         {library.themes.slice(0, SHOWN).map((theme) => (
-          <ThemeCard key={theme.id} library={library} theme={theme} style={{ width: 156 }} />
+          <ThemeCard key={theme.id} library={library} theme={theme} style={{ width: 168 }} />
         ))}
       </Shelf>
       <NeedCard />

@@ -23,9 +23,10 @@ export default function Session(): ReactNode {
   const { t } = useTranslation('catalog');
   const { sessionId } = useParams<'Session'>();
   const library = useCatalog().data;
-  const play = usePlay();
+
   const done = usePractice().completedIds.has(sessionId);
   const session = library?.sessionById.get(sessionId);
+  const play = usePlay(session);
   if (!library || !session) return <Missing />;
   return (
     <Screen

@@ -11,7 +11,7 @@ import { usePlay } from '../../hooks/usePlay';
 /** The answer, which stays in view and follows every choice. */
 export function MatchCard({ match }: { match: Match | undefined }): ReactNode {
   const { t } = useTranslation('catalog');
-  const play = usePlay();
+  const play = usePlay(match?.session);
   if (!match) return <Notice tone="secondary" message={t('yoga.noneFits')} />;
   const { session, shortfalls } = match;
   return (
