@@ -35,7 +35,7 @@ export function ChallengePanel({ challenge }: { challenge: ChallengeDetail }): R
         <Pill icon="clock-outline" label={timingOf(challenge, today)} />
         {joined && <Pill icon="check" tone="success" label={t('joined')} />}
       </Row>
-      <Text variant="h1" color="white" heading={2}>
+      <Text variant="h2" color="white" heading={2}>
         {title}
       </Text>
       <Column gap="sm">
