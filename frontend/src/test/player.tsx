@@ -4,6 +4,8 @@ import { act, waitFor } from '@testing-library/react-native';
 import { expanded } from '../components/player/expanded';
 import { PlayerHost } from '../components/player/PlayerHost';
 import { startPlayback } from '../services/playback/nowPlaying';
+import type { RootState } from '../store';
+import { storage } from '../store/storage';
 import { renderPart } from './phone';
 
 export const { disk } =
@@ -13,7 +15,7 @@ const { FakePlayer } =
 const { setNetwork } =
   require('@react-native-community/netinfo') as typeof import('../../__mocks__/@react-native-community/netinfo');
 
-export type Player = InstanceType<typeof FakePlayer>;
+type Player = InstanceType<typeof FakePlayer>;
 export const mountedPlayer = (): Player | undefined => FakePlayer.mounted;
 
 export const setOnline = (online: boolean): Promise<void> =>
@@ -60,4 +62,8 @@ export function run(player: Player, seconds: number, silent = false): Promise<vo
       await Promise.resolve();
     }
   });
+}
+
+export async function savedPlayerState(): Promise<RootState['player']> {
+  return JSON.parse(JSON.parse((await storage.getItem('persist:state'))!).player);
 }

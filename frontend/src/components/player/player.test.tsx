@@ -5,8 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { claimAudio } from '../../services/audioOwner';
 import { startPlayback } from '../../services/playback/nowPlaying';
 import { store } from '../../store';
-import { downloadAdded, type QueuedCompletion } from '../../store/player';
-import { storage } from '../../store/storage';
+import { downloadAdded } from '../../store/player';
 import { setAppState } from '../../test/phone';
 import {
   disk,
@@ -14,6 +13,7 @@ import {
   mountedPlayer,
   openSession,
   run,
+  savedPlayerState,
   setOnline,
   showPlayer,
 } from '../../test/player';
@@ -29,10 +29,7 @@ const rain = sampleSession('rain', { category: 'sleep', mediaType: 'audio' });
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const queue = () => store.getState().player.queue;
-
-async function queueOnDisk(): Promise<QueuedCompletion[]> {
-  return JSON.parse(JSON.parse((await storage.getItem('persist:state'))!).player).queue;
-}
+const queueOnDisk = async () => (await savedPlayerState()).queue;
 
 function openDownloaded(session: Session) {
   const { id: sessionId, sizeBytes } = session;
