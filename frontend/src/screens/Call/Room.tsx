@@ -10,6 +10,7 @@ import { IconButton } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { Column, Row } from '../../components/Stack';
 import { useUser } from '../../services/account';
+import { refreshBooking } from '../../services/appointments';
 import { alpha, layout, makeStyles, radius, space } from '../../theme';
 import { CallHeader } from './CallHeader';
 import { CallNotices } from './CallNotices';
@@ -37,6 +38,8 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
 
   const exit = useEffectEvent(onExit);
   useEffect(() => {
+    // The server closed the room, and the next screen says why.
+    if (phase === 'over') void refreshBooking();
     if (phase === 'over' || phase === 'replaced') exit(phase);
   }, [phase]);
 
