@@ -13,10 +13,7 @@ function webVtt(lines: Line[]): string {
   return ['WEBVTT\n', ...cues].join('\n');
 }
 
-for (const folder of [
-  CACHE,
-  ...['media', 'captions', 'pictures'].map((name) => `${LIBRARY}/${name}`),
-]) {
+for (const folder of [CACHE, `${LIBRARY}/media`, `${LIBRARY}/captions`]) {
   await mkdir(folder, { recursive: true });
 }
 

@@ -5,7 +5,7 @@ import type { Trunk } from './trunk';
 
 export const LEG = { upper: 43, lower: 41, jointRadius: 5, endRadius: 3.4 };
 export const ARM = { upper: 28, lower: 25, jointRadius: 3.2, endRadius: 2.8 };
-export const HAND_LENGTH = 15;
+const HAND_LENGTH = 15;
 /** From the ankle, in the foot's directions. */
 export const HEEL = { at: [-2.4, -3.8, 0], radius: 3.2 } as const;
 export const BALL = { at: [12, -4.8, 0], radius: 2.2 } as const;
@@ -13,7 +13,7 @@ export const BALL = { at: [12, -4.8, 0], radius: 2.2 } as const;
 const RESTING_ELBOW: Vec = [-0.8, -0.3, 0.5];
 
 /** 1 on the left, -1 on the right. */
-export type Sign = 1 | -1;
+type Sign = 1 | -1;
 
 export interface Limb {
   root: Vec;

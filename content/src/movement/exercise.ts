@@ -1,6 +1,6 @@
 import type { Area } from '@respite/core/catalog/vocabulary';
 import type { Pose } from '../figure/pose';
-import type { Station } from './stations';
+import type { Station } from './route';
 
 /** What is said, and the poses passed through meanwhile. */
 export type Cue = readonly [say: string, ...poses: Pose[]];

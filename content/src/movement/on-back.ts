@@ -140,44 +140,6 @@ export const reclinedTwist: Exercise = {
   care: ['back'],
 };
 
-export const BRIDGE = vary(SUPINE, {
-  hips: [-14, 20, 0],
-  tilt: [-116, 0, 0],
-  spine: [-4, 0, 0],
-  head: [44, 0, 0],
-});
-
-export const bridge: Exercise = {
-  title: 'Bridge',
-  station: onBack,
-  enter: [
-    ['Press into your feet, and lift your hips, until your body makes one long slope.', BRIDGE],
-  ],
-  holdSec: 16,
-  tips: ['Keep your knees in line with your feet, and your head still.'],
-  leave: 'Roll down slowly, from the top of your back to your hips.',
-  easier: 'Lift only a little way.',
-  areas: ['lower-back', 'hips'],
-  care: ['neck', 'back'],
-};
-
-export const rollingBridge: Exercise = {
-  ...bridge,
-  title: 'Rolling bridge',
-  role: 'warm-up',
-  enter: [['Press your arms into the floor. We will lift and lower the hips with the breath.']],
-  flow: {
-    beatSec: 4,
-    cues: [
-      ['Breathe in, and lift your hips.', BRIDGE],
-      ['Breathe out, and roll down.', SUPINE],
-    ],
-  },
-  holdSec: 32,
-  tips: ['Keep going, slowly and smoothly.'],
-  leave: 'Rest your hips on the floor.',
-};
-
 export const reclinedButterfly: Exercise = {
   title: 'Reclined butterfly',
   station: onBack,

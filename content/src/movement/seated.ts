@@ -1,6 +1,6 @@
 import { arm, both, foot, leg, vary, type Leg } from '../figure/pose';
 import type { Exercise } from './exercise';
-import { onBack, seated, SEATED, SUPINE } from './stations';
+import { seated, SEATED } from './stations';
 
 const LEAN_BACK = vary(SEATED, { tilt: [-42, 0, 0], spine: [16, 0, 0], head: [14, 0, 0] });
 const HALF_BOAT = vary(LEAN_BACK, { legs: both(leg(116, 0, 74)) });
@@ -87,57 +87,4 @@ export const butterfly: Exercise = {
   easier: 'Move your feet further away, and sit on a cushion.',
   areas: ['hips', 'lower-back'],
   care: ['hips', 'knees'],
-};
-
-const SHIN_LEVEL = leg(136, 0, 59);
-const KNEES_UP = vary(SUPINE, { legs: both(SHIN_LEVEL) });
-
-export const toeTaps: Exercise = {
-  title: 'Toe taps',
-  station: onBack,
-  enter: [['Lift your knees above your hips, and press your lower back gently down.', KNEES_UP]],
-  flow: {
-    beatSec: 4,
-    cues: [
-      [
-        'Tap your left toes down, and lift.',
-        vary(KNEES_UP, { legs: [leg(96, 0, 59, 45), SHIN_LEVEL] }),
-        KNEES_UP,
-      ],
-      ['Now the right.', vary(KNEES_UP, { legs: [SHIN_LEVEL, leg(96, 0, 59, 45)] }), KNEES_UP],
-    ],
-  },
-  holdSec: 32,
-  tips: ['Keep changing sides, and keep your back still.'],
-  leave: 'Place both feet down.',
-  easier: 'Keep one foot on the floor while the other moves.',
-  areas: ['lower-back'],
-  care: ['back'],
-};
-
-const [ARM_UP, ARM_BACK, LEG_OUT] = [arm(178), arm(252), leg(102, 0, 83)];
-const BUG = vary(KNEES_UP, { arms: both(ARM_UP) });
-
-export const deadBug: Exercise = {
-  ...toeTaps,
-  title: 'Opposite reach',
-  enter: [['Lift your knees above your hips, and reach your arms to the ceiling.', BUG]],
-  flow: {
-    beatSec: 4,
-    cues: [
-      [
-        'Left leg away, right arm back.',
-        vary(BUG, { legs: [LEG_OUT, SHIN_LEVEL], arms: [ARM_UP, ARM_BACK] }),
-        BUG,
-      ],
-      [
-        'Right leg away, left arm back.',
-        vary(BUG, { legs: [SHIN_LEVEL, LEG_OUT], arms: [ARM_BACK, ARM_UP] }),
-        BUG,
-      ],
-    ],
-  },
-  holdSec: 40,
-  leave: 'Lower your arms and your feet.',
-  easier: 'Move only your legs, with the knees bent.',
 };

@@ -1,19 +1,6 @@
 import { arm, both, foot, palm, vary, type Arm, type Leg, type Pose } from '../figure/pose';
 import { HAND } from './hands';
-
-/** A position that exercises start from and return to. Stations form a tree, rooted at standing. */
-export interface Station {
-  title: string;
-  pose: Pose;
-  /** Said on the way here. */
-  arrive: string;
-  /** Said on getting up from here. */
-  rise?: string;
-  easier: string;
-  parent?: Station;
-  /** In-between poses, from the parent to here. */
-  via?: Pose[];
-}
+import type { Station } from './route';
 
 export const STAND: Pose = {
   hips: [0, 91, 0],
@@ -185,7 +172,7 @@ export const seated: Station = {
 
 const crossed = (x: number): Leg => ({ on: 'room', at: [x, 5, -9], point: 45, turnout: 68 });
 
-export const CROSS_LEGGED = vary(SEATED, {
+const CROSS_LEGGED = vary(SEATED, {
   tilt: [0, 0, 0],
   spine: [0, 0, 0],
   arms: both({
@@ -233,19 +220,3 @@ export const onBack: Station = {
     }),
   ],
 };
-
-const lineage = (station: Station): Station[] =>
-  station.parent ? [station, ...lineage(station.parent)] : [station];
-
-/** The poses that lead from one station to another, and what is said on the way. */
-export function route(from: Station, to: Station): { poses: Pose[]; say: string } {
-  const up = lineage(from).filter((station) => !lineage(to).includes(station));
-  const down = lineage(to).filter((station) => !lineage(from).includes(station));
-  return {
-    poses: [
-      ...up.flatMap(({ via = [], parent = standing }) => [parent.pose, ...via].toReversed()),
-      ...down.toReversed().flatMap(({ via = [], pose }) => [...via, pose]),
-    ],
-    say: [up[0]?.rise, to.arrive].filter(Boolean).join(' '),
-  };
-}

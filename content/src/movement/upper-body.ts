@@ -1,7 +1,7 @@
 import { arm, both, vary, type Arm } from '../figure/pose';
 import type { Exercise } from './exercise';
 import { HAND } from './hands';
-import type { Station } from './stations';
+import type { Station } from './route';
 
 // These work standing, on a chair or on the floor, so each takes its station.
 

@@ -19,7 +19,8 @@ function cautionFor(care: Care[]): string {
   const parts = new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(sore);
   return [
     sore.length > 0 && `Take the easier options if you have pain in your ${parts}.`,
-    care.includes('dizziness') && 'Stay near a wall if you get dizzy or unsteady.',
+    care.includes('dizziness') &&
+      'If you get dizzy or unsteady, move slowly and keep something to hold nearby.',
     'Ask a clinician first if you are pregnant, injured or recovering from surgery.',
   ]
     .filter(Boolean)

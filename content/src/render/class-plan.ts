@@ -1,7 +1,8 @@
 import type { Setting } from '../art/scene';
 import { mirror, type Pose } from '../figure/pose';
 import { isSided, keyPose, posesOf, wayOut, type Exercise } from '../movement/exercise';
-import { onChair, route, standing, wideStance, type Station } from '../movement/stations';
+import { route, type Station } from '../movement/route';
+import { onChair, standing, wideStance } from '../movement/stations';
 import type { ClassScript } from '../scripts/script';
 import { BELL_SEC } from '../sound/master';
 import { clipSec, Narration, type Clip, type Move, type SpeechLength } from './timeline';
@@ -13,7 +14,7 @@ const QUIET_START_SEC = 3;
 const LEAD_SEC = 1;
 const MOVE_SEC = { least: 2, most: 4 };
 
-export interface PlannedChapter {
+interface PlannedChapter {
   startSec: number;
   title: string;
   easier: string;
@@ -39,7 +40,7 @@ const LEFT: Side = {
 const RIGHT: Side = { index: 1, label: ', right', words: naming('right', 'left'), pose: mirror };
 const MIDDLE: Side = { ...LEFT, label: '' };
 
-export function settingOf({ exercises }: ClassScript): Setting {
+function settingOf({ exercises }: ClassScript): Setting {
   const stations = exercises.map(({ station }) => station);
   if (stations.includes(onChair)) return 'chair';
   return stations.every((station) => [standing, wideStance].includes(station)) ? 'floor' : 'mat';

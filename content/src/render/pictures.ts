@@ -1,11 +1,12 @@
 import type { Canvas } from '@napi-rs/canvas';
-import { writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { drawMotif, type Motif } from '../covers/motifs';
 import { drawPicture } from '../covers/picture';
 import type { Pose } from '../figure/pose';
 import { holding } from '../figure/skeleton';
 import { isSided, keyPose, type Exercise } from '../movement/exercise';
-import { onChair, type Station } from '../movement/stations';
+import type { Station } from '../movement/route';
+import { onChair } from '../movement/stations';
 import { LIBRARY } from './tools';
 
 /** Collects the pictures that the catalog names, so that each is drawn once. */
@@ -38,6 +39,9 @@ export class Pictures {
   }
 
   async write(): Promise<void> {
+    await rm(`${LIBRARY}/pictures`, { recursive: true, force: true });
+    await mkdir(`${LIBRARY}/pictures`);
+
     for (const [file, draw] of this.wanted) {
       await writeFile(`${LIBRARY}/${file}`, await draw().encode('webp', 88));
     }

@@ -25,7 +25,7 @@ export interface Course extends Described {
 }
 
 /** Something said, and the seconds of quiet after it. */
-export type Passage = readonly [text: string, quietSec: number];
+type Passage = readonly [text: string, quietSec: number];
 
 interface Heard extends Described {
   topic: string;

@@ -20,21 +20,27 @@ export function spokenTrack(lines: Line[], durationSec: number, bells = true): F
   return track;
 }
 
+/** How many decibels short of the target a sound is. */
+async function shortfall(input: string[], filters: string[]): Promise<number> {
+  const meter = [...filters, 'ebur128=framelog=verbose'].join();
+  const { stderr } = await ffmpeg(input, ['-af', meter, '-f', 'null', '-']);
+  return TARGET_LUFS - Number(/I:\s+(\S+) LUFS/.exec(String(stderr))?.[1]);
+}
+
 /** Encodes a track as AAC, at the library's one loudness. */
 export async function writeSound(track: Float32Array, path: string): Promise<void> {
   const raw = `${CACHE}/track-${process.pid}.f32`;
   await writeFile(raw, track);
   const input = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-i', raw];
   const tone = 'highpass=f=60,lowpass=f=9000';
-  const { stderr } = await ffmpeg(input, [
-    '-af',
-    `${tone},ebur128=framelog=verbose`,
-    '-f',
-    'null',
-    '-',
-  ]);
-  const loudness = Number(/I:\s+(\S+) LUFS/.exec(String(stderr))?.[1]);
-  const level = `volume=${TARGET_LUFS - loudness}dB,alimiter=limit=0.75:level=false:latency=true`;
-  await ffmpeg(input, ['-af', `${tone},${level}`, '-ar', '24000', '-b:a', '32k'], MP4, path);
+  const encode = (gain: number): Promise<unknown> => {
+    const level = `volume=${gain}dB,alimiter=limit=0.75:level=false:latency=true`;
+    return ffmpeg(input, ['-af', `${tone},${level}`, '-ar', '24000', '-b:a', '32k'], MP4, path);
+  };
+  const gain = await shortfall(input, [tone]);
+  await encode(gain);
+  // At this bit rate, AAC makes noise such as rain up to a decibel louder.
+  const drift = await shortfall(['-i', path], []);
+  if (Math.abs(drift) > 0.3) await encode(gain + drift);
   await rm(raw);
 }

@@ -1,12 +1,12 @@
 import { chairCatAndCow, chairFigureFour, chairFold } from '../../movement/chair';
 import { birdDog, catAndCow, childsPose, lowLunge } from '../../movement/kneeling';
+import { rollingBridge } from '../../movement/lying-strength';
 import {
   figureFour,
   finalRest,
   kneesToChest,
   legStretch,
   reclinedTwist,
-  rollingBridge,
 } from '../../movement/on-back';
 import { locust, lowCobra, sphinx } from '../../movement/on-front';
 import { downwardDog } from '../../movement/planks';

@@ -1,8 +1,9 @@
 import { chairBoat, chairCatAndCow, chairLegLift } from '../../movement/chair';
 import { birdDog, catAndCow, childsPose, hoveringTable } from '../../movement/kneeling';
-import { bridge, finalRest, kneesToChest, reclinedTwist } from '../../movement/on-back';
+import { bridge, deadBug, toeTaps } from '../../movement/lying-strength';
+import { finalRest, kneesToChest, reclinedTwist } from '../../movement/on-back';
 import { kneePlank, plank, sidePlank } from '../../movement/planks';
-import { boat, deadBug, halfBoat, toeTaps } from '../../movement/seated';
+import { boat, halfBoat } from '../../movement/seated';
 import { onChair } from '../../movement/stations';
 import { quietBreath, seatedTwist } from '../../movement/upper-body';
 import type { Course } from '../script';

@@ -1,4 +1,5 @@
-import { bridge, finalRest } from '../../movement/on-back';
+import { bridge } from '../../movement/lying-strength';
+import { finalRest } from '../../movement/on-back';
 import { locust } from '../../movement/on-front';
 import { downwardDog, plank, sidePlank } from '../../movement/planks';
 import { chairPose, chestOpener, halfSunSalute, highLunge } from '../../movement/standing';
