@@ -10,6 +10,8 @@ interface Props<Value> {
   labelOf: (value: Value) => string;
   iconOf?: (value: Value) => IconName;
   chosen: readonly Value[];
+  /** Announces the chips as radio buttons. */
+  single?: boolean;
   /** The value just pressed comes last, unless it was taken off. */
   onChange: (chosen: Value[]) => void;
 }
@@ -20,15 +22,17 @@ export function ChipGroup<Value extends string>({
   labelOf,
   iconOf,
   chosen,
+  single,
   onChange,
 }: Props<Value>): ReactNode {
   return (
-    <View role="group" aria-label={label} style={styles.group}>
+    <View role={single ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
       {values.map((value) => {
         const selected = chosen.includes(value);
         return (
           <Chip
             key={value}
+            role={single ? 'radio' : 'checkbox'}
             label={labelOf(value)}
             icon={iconOf?.(value)}
             selected={selected}

@@ -56,7 +56,7 @@ export function CardGrid({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   card: { width: '48.3%', padding: 0, gap: 0, borderRadius: radius.cover },
   cover: { borderRadius: 0, borderTopLeftRadius: radius.cover, borderTopRightRadius: radius.cover },
-  badge: { position: 'absolute', top: space.sm, right: space.sm },
+  badge: { position: 'absolute', top: space.sm, left: space.sm },
   words: { padding: space.md },
   grid: {
     flexDirection: 'row',

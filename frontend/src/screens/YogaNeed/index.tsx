@@ -64,11 +64,13 @@ export default function YogaNeed(): ReactNode {
               />
             </Question>
             <Question text={t('need.level')}>
-              <Segments
+              <ChipGroup
+                single
                 label={t('need.level')}
-                options={LEVELS.map((value) => ({ value, label: t(`level.${value}`) }))}
-                value={level}
-                onChange={setLevel}
+                values={LEVELS}
+                labelOf={(each) => t(`level.${each}`)}
+                chosen={[level]}
+                onChange={(chosen) => setLevel(chosen.at(-1) ?? level)}
               />
             </Question>
             <Question text={t('need.limits')}>
