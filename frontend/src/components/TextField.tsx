@@ -69,6 +69,8 @@ export function Input({
           selectionColor={colors.brand}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
+          // The focus stays, for correcting what is refused.
+          submitBehavior={input.multiline ? 'newline' : input.onSubmitEditing && 'submit'}
           {...input}
           secureTextEntry={secureTextEntry && !revealed}
           style={[styles.input, input.multiline && styles.multiline, style]}

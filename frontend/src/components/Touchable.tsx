@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import {
-  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -14,19 +13,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of everything that can be pressed: a button unless told otherwise, and it gives. */
 export function Touchable({ style, role = 'button', ...pressable }: TouchableProps): ReactNode {
-  // react-native-web lets the space bar press buttons only.
-  const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown(event: { key?: string; preventDefault: () => void }) {
-        if (event.key !== ' ' || pressable.disabled) return;
-        event.preventDefault();
-        pressable.onPress?.(event as never);
-      },
-    };
   return (
     <Pressable
       role={role}
-      {...spaceBar}
       {...pressable}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

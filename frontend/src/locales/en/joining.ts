@@ -16,7 +16,7 @@ export const joining = {
     openApp: 'Open in the phone app',
   },
   steps: {
-    invitation: { title: 'Your invitation', message: 'Use the address that it was sent to.' },
+    invitation: { title: 'Your invitation', message: 'Enter the e-mail that received it.' },
     name: {
       title: 'What should we call you?',
       message: '{{company}} has saved you a place. A first name is all we need.',

@@ -42,7 +42,6 @@ export default function SignIn(): ReactNode {
         label={t('workEmail')}
         {...asAccountEmail}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <TextField
