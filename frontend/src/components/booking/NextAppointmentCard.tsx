@@ -25,7 +25,10 @@ export function NextAppointmentCard(): ReactNode {
     <>
       {cancelled && <CancellationNotice appointment={cancelled} />}
       {open.concat(next ?? []).map((appointment) => (
-        <Card key={appointment.id} tone="brand">
+        <Card
+          key={appointment.id}
+          tone={appointment === next && open.length > 0 ? undefined : 'brand'}
+        >
           <Row justify="space-between" gap="xs" wrap>
             <Text variant="chip" color="brand" heading={2}>
               {t(appointment === next ? 'nextAppointment' : 'readyToJoin')}

@@ -16,7 +16,7 @@ export function AboutCard({ psychologist }: { psychologist: Profile }): ReactNod
   const folded = !opened && bio.length > SHORT_BIO;
   return (
     <Card>
-      <PsychologistSummary profile={psychologist} />
+      <PsychologistSummary profile={folded ? { ...psychologist, specialties: [] } : psychologist} />
       {bio ? (
         <Text variant="small" color="secondary" numberOfLines={folded ? 2 : undefined}>
           {bio}
