@@ -23,7 +23,7 @@ function useUnsent({ id, therapistId }: Conversation, stored: Message[]): Unsent
   const { role } = useUser();
   const outbox = useAppSelector((state) => state.chat.outbox);
   const belongs = (unsent: Unsent) =>
-    unsent.conversationId === id || (role === 'member' && therapistId !== null);
+    role === 'member' ? therapistId !== null : unsent.conversationId === id;
   return outbox
     .filter(
       (unsent) => belongs(unsent) && !stored.some(({ clientId }) => clientId === unsent.clientId),

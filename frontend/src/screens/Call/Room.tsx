@@ -17,7 +17,9 @@ import { CallNotices } from './CallNotices';
 import { CONTROL_SIZE, Controls } from './Controls';
 import type { Exit } from './Outside';
 import { OwnPicture } from './OwnPicture';
-import { Stage } from './Stage';
+import { Placeholder } from './Placeholder';
+import { situationOf } from './situation';
+import { TheirPicture } from './TheirPicture';
 import { useCall } from './useCall';
 import type { Devices } from './useDevices';
 
@@ -35,6 +37,7 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
   const person = otherPerson(appointment, useUser().role);
   const call = useCall(appointment, grant, devices);
   const { phase } = call;
+  const situation = situationOf(call, devices.audioOnly);
 
   const exit = useEffectEvent(onExit);
   useEffect(() => {
@@ -59,7 +62,7 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
 
   return (
     <View role="main" style={styles.room}>
-      <Stage call={call} person={person} audioOnly={devices.audioOnly} />
+      <TheirPicture track={call.incoming.video} name={person.name} situation={situation} />
       <Column
         grow
         justify="space-between"
@@ -69,6 +72,7 @@ export function Room({ appointment, grant, devices, onExit }: Props): ReactNode 
           <CallHeader appointment={appointment} name={person.name} call={call} />
           <OwnPicture devices={devices} />
         </Row>
+        {situation && <Placeholder person={person} situation={situation} />}
         <Column style={styles.bottom}>
           <CallNotices appointment={appointment} call={call} devices={devices} />
           <View style={styles.dock}>

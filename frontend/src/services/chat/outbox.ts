@@ -9,7 +9,7 @@ import { api } from '../api';
 import { messageOf } from '../errors';
 import { socket } from '../socket';
 import { request } from '../socketRequest';
-import { noteArrival } from './queries';
+import { noteArrival, refreshSummaries } from './queries';
 
 let sending = false;
 
@@ -51,6 +51,8 @@ export async function sendUnsent(): Promise<void> {
     } catch (error) {
       if (mayPass(error)) break;
       store.dispatch(refused({ clientId: unsent.clientId, refusal: messageOf(error) }));
+      // The thread may have ended, and the message can then be resent in the next one.
+      void refreshSummaries();
     }
   }
   sending = false;
