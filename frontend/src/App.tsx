@@ -10,6 +10,7 @@ import { ToastHost } from './components/toast';
 import { reportCrash } from './device/crashReports';
 import './locales/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { dropStrayTokens } from './services/account';
 import { persistOptions, queryClient } from './services/queryClient';
 import { persistor, store } from './store';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -17,7 +18,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 export function App(): ReactNode {
   return (
     <StoreProvider store={store}>
-      <PersistGate persistor={persistor}>
+      <PersistGate persistor={persistor} onBeforeLift={dropStrayTokens}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <SafeAreaProvider>
             <ThemeProvider>

@@ -3,6 +3,7 @@ import { meApi } from '@respite/core/accounts/me-api';
 import type { User } from '@respite/core/accounts/user';
 import type { Wire } from '@respite/core/api/endpoint';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { reportCrash } from '../device/crashReports';
 import { keychain } from '../device/keychain';
 import { deviceZone } from '../device/locale';
 import { persistor, store, useAppSelector } from '../store';
@@ -54,9 +55,14 @@ export function useUpdateUser(): UseMutationResult<void, Error, UserChanges> {
   return useMutation({ mutationFn: updateUser });
 }
 
+async function forgetAccount(): Promise<void> {
+  await wipeUserData();
+  await keychain.clear();
+}
+
 export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void> {
   const { account } = store.getState();
-  if (account.user && account.user.id !== user.id) await wipeUserData();
+  if (account.user && account.user.id !== user.id) await forgetAccount();
   // Whoever reset the password may not be the person whose appointments are still cached.
   if (user.careSealed) queryClient.removeQueries();
   await keychain.save(tokens);
@@ -67,8 +73,12 @@ export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void>
 /** Ends the sign-in on the server with `end` and, if that works, removes all trace of it here. */
 export async function leaveAccount(end: () => Promise<unknown>): Promise<void> {
   await end();
-  await wipeUserData();
-  await keychain.clear();
+  await forgetAccount();
+}
+
+/** The iOS keychain outlives the app, so a fresh install can find an earlier owner's tokens. */
+export function dropStrayTokens(): void {
+  if (!store.getState().account.user) keychain.clear().catch(reportCrash);
 }
 
 /** Works offline too: without its tokens, this device's sign-in is of no use to anyone. */

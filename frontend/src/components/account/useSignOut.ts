@@ -7,7 +7,7 @@ import { countUnsent } from '../../services/userData';
 import { confirm } from '../confirm';
 
 /** Asks first, and says what has not been sent and would be lost. */
-export function useSignOut(scope: 'here' | 'everywhere'): () => void {
+export function useSignOut(scope: 'here' | 'everywhere', onAgreed?: () => void): () => void {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const { mutate } = useMutation({
     async mutationFn() {
@@ -20,6 +20,7 @@ export function useSignOut(scope: 'here' | 'everywhere'): () => void {
         destructive: count > 0,
       });
       if (!agreed) return;
+      onAgreed?.();
       if (scope === 'here') return signOut();
       // This one must reach the server, or the other devices would stay signed in unnoticed.
       await leaveAccount(() => api.call(authApi.logout, { body: { everywhere: true } }));

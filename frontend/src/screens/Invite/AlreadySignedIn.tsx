@@ -9,11 +9,7 @@ import { goBack, useParams } from '../../navigation/navigate';
 export function AlreadySignedIn({ email }: { email: string }): ReactNode {
   const { t } = useTranslation('joining', { keyPrefix: 'signedIn' });
   const params = useParams<'Invite'>();
-  const signOut = useSignOut('here');
-  function switchAccount() {
-    openAfterSwitch({ name: 'Invite', params });
-    signOut();
-  }
+  const switchAccount = useSignOut('here', () => openAfterSwitch({ name: 'Invite', params }));
   return (
     <StepCard icon="account-check-outline" title={t('title')} message={t('message', { email })}>
       <Button label={t('stay')} onPress={goBack} />

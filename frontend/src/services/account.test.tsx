@@ -1,0 +1,59 @@
+import type { User } from '@respite/core/accounts/user';
+import { screen } from '@testing-library/react-native';
+import { Button } from '../components/Button';
+import { useSignOut } from '../components/account/useSignOut';
+import { keychain } from '../device/keychain';
+import { store } from '../store';
+import { accessLost } from '../store/account';
+import { queued } from '../store/chat';
+import { preferencesChanged } from '../store/preferences';
+import { launchApp, renderPart } from '../test/phone';
+import { sampleMember } from '../test/sampleMember';
+import { press, sees } from '../test/user';
+import { enterAccount } from './account';
+import { queryClient } from './queryClient';
+import { countUnsent } from './userData';
+
+const tokens = { accessToken: 'access', refreshToken: 'refresh' };
+const signInAs = (user: User) => enterAccount({ ...tokens, user });
+const holdings = () => [countUnsent(), queryClient.getQueryData(['appointments'])];
+
+async function leaveTraces() {
+  await signInAs(sampleMember());
+  store.dispatch(queued({ kind: 'text', body: 'Hello', conversationId: 'c', clientId: 'm' }));
+  queryClient.setQueryData(['appointments'], 'Tuesday');
+}
+
+test.each([
+  ['the same person finds everything', {}, [1, 'Tuesday']],
+  ['someone else finds nothing', { id: 'another' }, [0, undefined]],
+  ['whoever reset the password finds no cached care', { careSealed: true }, [1, undefined]],
+])('after a sign-in expires, %s', async (_, changes, expected) => {
+  await leaveTraces();
+  store.dispatch(preferencesChanged({ theme: 'dark' }));
+  store.dispatch(accessLost('expired'));
+  await signInAs(sampleMember(changes));
+  expect(holdings()).toEqual(expected);
+  expect(store.getState().preferences.theme).toBe('dark');
+});
+
+function SignOut() {
+  return <Button label="Leave" onPress={useSignOut('here')} />;
+}
+
+test('signing out warns of what is unsent, and cancelling keeps it', async () => {
+  await leaveTraces();
+  await renderPart(<SignOut />);
+  await press('Leave');
+  await sees(/^1 item has not been sent yet, and will be lost\./);
+  await press('Cancel');
+  expect(screen.queryByText(/has not been sent/)).toBeNull();
+  expect(holdings()).toEqual([1, 'Tuesday']);
+});
+
+test('a fresh install drops the tokens that an earlier one left in the keychain', async () => {
+  await keychain.save(tokens);
+  await launchApp();
+  await sees('I have an invitation');
+  expect(await keychain.load()).toBeNull();
+});
