@@ -1,30 +1,29 @@
 import { authApi } from '@respite/core/accounts/auth-api';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { leaveAccount, signOut } from '../../services/account';
 import { api } from '../../services/api';
+import { messageOf } from '../../services/errors';
 import { countUnsent } from '../../services/userData';
 import { confirm } from '../confirm';
+import { toast } from '../toast';
 
 /** Asks first, and says what has not been sent and would be lost. */
 export function useSignOut(scope: 'here' | 'everywhere', onAgreed?: () => void): () => void {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
-  const { mutate } = useMutation({
-    async mutationFn() {
-      const count = countUnsent();
-      const agreed = await confirm({
-        icon: count > 0 ? 'cloud-alert-outline' : 'logout',
-        title: t(`${scope}.question`),
-        message: [count > 0 ? t('unsent', { count }) : '', t(`${scope}.message`)].join(' ').trim(),
-        confirmLabel: t(`${scope}.title`),
-        destructive: count > 0,
-      });
-      if (!agreed) return;
-      onAgreed?.();
-      if (scope === 'here') return signOut();
-      // This one must reach the server, or the other devices would stay signed in unnoticed.
-      await leaveAccount(() => api.call(authApi.logout, { body: { everywhere: true } }));
-    },
-  });
-  return () => mutate();
+  async function askAndLeave() {
+    const count = countUnsent();
+    const agreed = await confirm({
+      icon: count > 0 ? 'cloud-alert-outline' : 'logout',
+      title: t(`${scope}.question`),
+      message: [count > 0 ? t('unsent', { count }) : '', t(`${scope}.message`)].join(' ').trim(),
+      confirmLabel: t(`${scope}.title`),
+      destructive: count > 0,
+    });
+    if (!agreed) return;
+    onAgreed?.();
+    if (scope === 'here') return signOut();
+    // This one must reach the server, or the other devices would stay signed in unnoticed.
+    await leaveAccount(() => api.call(authApi.logout, { body: { everywhere: true } }));
+  }
+  return () => void askAndLeave().catch((error: unknown) => toast.error(messageOf(error)));
 }
