@@ -55,5 +55,5 @@ export function useHealthSync(): UseQueryResult<SyncOutcome> {
 
 /** Does nothing while the health store is not connected. */
 export function syncHealthNow(): Promise<void> {
-  return queryClient.resetQueries({ queryKey: QUERY_KEY });
+  return queryClient.invalidateQueries({ queryKey: QUERY_KEY });
 }
