@@ -1,0 +1,98 @@
+import { buffer } from 'node:stream/consumers';
+import { ApiError } from '@respite/core/api/error';
+import { MAX_SESSION_SEC } from '@respite/core/catalog/entities';
+import { CustomSource, Input, type InputTrack, MP4 } from 'mediabunny';
+import type { Files } from '../infra/files/files';
+
+export interface Measures {
+  mediaType: 'audio' | 'video';
+  durationSec: number;
+}
+
+const HOW_TO_EXPORT = 'Export it as MP4 with H.264 video and AAC sound.';
+/** Baseline, Main and High. Phones cannot decode the 10-bit, 4:2:2 and 4:4:4 profiles. */
+const PHONE_PROFILES = /^avc[13]\.(42|4d|58|64)/i;
+/** The index of twelve hours of video is a fraction of this. */
+const MAX_READ_BYTES = 128 * 1024 ** 2;
+const MAX_BOXES = 20_000;
+
+type Read = (start: number, end: number) => Promise<Buffer>;
+
+const unplayable = (message: string): ApiError => new ApiError(400, 'media_unplayable', message);
+const cutShort = (): ApiError =>
+  unplayable('This file is cut short or damaged. Export it and upload it again.');
+
+async function checkTrack(track: InputTrack, wanted: 'avc' | 'aac'): Promise<void> {
+  const codec = await track.getCodec();
+  if (codec !== wanted) {
+    const name = codec?.toUpperCase() ?? 'of an unknown kind';
+    throw unplayable(`This file's ${track.type} is ${name}. ${HOW_TO_EXPORT}`);
+  }
+  if (codec === 'avc' && !PHONE_PROFILES.test((await track.getCodecParameterString()) ?? '')) {
+    throw unplayable('Phones cannot play this H.264 profile. Export it as 8-bit 4:2:0.');
+  }
+}
+
+/**
+ * An MP4 is a row of boxes that each state their size, so a cut file ends inside one. Mediabunny
+ * would not say so: it measures whatever part is there.
+ */
+async function checkWhole(read: Read, size: number): Promise<void> {
+  let offset = 0;
+  let hasSamples = false;
+  for (let boxes = 0; offset + 8 <= size; boxes++) {
+    if (boxes === MAX_BOXES)
+      throw unplayable(`This file is in too many fragments. ${HOW_TO_EXPORT}`);
+    const header = await read(offset, Math.min(offset + 16, size));
+    const stated = header.readUInt32BE();
+    // 1 means that a 64-bit size follows the name, and 0 that the box runs to the end.
+    const length = stated === 1 ? Number(header.readBigUInt64BE(8)) : stated || size - offset;
+    if (length < 8) throw cutShort();
+    hasSamples ||= header.toString('latin1', 4, 8) === 'mdat';
+    offset += length;
+  }
+  if (offset !== size || !hasSamples) throw cutShort();
+}
+
+async function inspect(input: Input): Promise<Measures> {
+  const video = await input.getPrimaryVideoTrack();
+  const audio = await input.getPrimaryAudioTrack();
+  if (!video && !audio) throw cutShort();
+  if (video) await checkTrack(video, 'avc');
+  if (audio) await checkTrack(audio, 'aac');
+  const seconds = await input.computeDuration([video, audio].filter((track) => track !== null));
+  if (!(seconds >= 1 && seconds <= MAX_SESSION_SEC)) {
+    throw unplayable(`A recording lasts between 1 second and ${MAX_SESSION_SEC / 3600} hours.`);
+  }
+  return { mediaType: video ? 'video' : 'audio', durationSec: Math.round(seconds) };
+}
+
+/** Reads only a stored file's index and outline, and refuses what a phone could not play. */
+export async function measure(files: Files, key: string, size: number): Promise<Measures> {
+  let storeFault: unknown;
+  const read: Read = async (start, end) => {
+    if (end - start > MAX_READ_BYTES) throw cutShort();
+    try {
+      return await buffer(await files.read(key, { start, end: end - 1 }));
+    } catch (error) {
+      throw (storeFault = error);
+    }
+  };
+  const source = new CustomSource({
+    getSize: () => size,
+    read,
+    prefetchProfile: 'fileSystem',
+    handleUnhandledError: () => {},
+  });
+  const input = new Input({ source, formats: [MP4] });
+  try {
+    if (!(await input.canRead())) throw unplayable(`This is not an MP4 file. ${HOW_TO_EXPORT}`);
+    await checkWhole(read, size);
+    return await inspect(input);
+  } catch (error) {
+    // A fault of ours must not be blamed on the editor's file.
+    throw storeFault ?? (error instanceof ApiError ? error : cutShort());
+  } finally {
+    input.dispose();
+  }
+}
