@@ -21,23 +21,23 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
 
   await button('See all').click();
   await button(/^Hips, For hips, 0 of 3 done/).click();
-  await button(/^Hips, gently.*Start here/).click();
+  await button(/^Start here, Hips, gently/).click();
   await expect(page.getByText('Synthetic voice.')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText('Low lunge4 sEasier: Use a chair.');
   await page.getByRole('checkbox', { name: 'Favourite' }).click();
   await button('Play').click();
 
-  await expect(button(/^Hips, seated.*Up next/)).toBeVisible({ timeout: 20_000 });
+  await expect(button(/^Up next, Hips, seated/)).toBeVisible({ timeout: 20_000 });
   await page.getByRole('radio', { name: 'Too easy' }).last().click();
-  await expect(button(/^Hips, deeper.*A step up/)).toBeVisible();
+  await expect(button(/^A step up, Hips, deeper/)).toBeVisible();
   await button('Done').click();
   await button('Back').click();
   await expect(button(/^Hips, gently.*Completed/)).toBeVisible();
-  await expect(button(/^Hips, deeper.*A step up/)).toBeVisible();
+  await expect(button(/^A step up, Hips, deeper/)).toBeVisible();
 
   await button('Back').click();
   await expect(button(/^Hips, For hips, 1 of 3 done/)).toBeVisible();
-  await button('What do you need now?').click();
+  await button(/^What do you need now/).click();
   for (const name of ['Hips', 'Wrists', 'On a chair']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
   }

@@ -34,7 +34,11 @@ export function CoverCard({
         iconSize={coverHeight * 0.4}
         style={[styles.cover, { height: coverHeight }]}
       >
-        {badge && <View style={styles.badge}>{badge.pill}</View>}
+        {badge && (
+          <View aria-hidden style={styles.badge}>
+            {badge.pill}
+          </View>
+        )}
       </Cover>
       <Column gap="none" style={styles.words}>
         <Text variant="label" numberOfLines={2}>

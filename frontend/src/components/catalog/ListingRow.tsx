@@ -33,7 +33,7 @@ export function ListingRow({
 }: ListingRowProps & { item: Session | Program; facts: string }): ReactNode {
   const { t } = useTranslation('catalog');
   const styles = useStyles();
-  const name = [item.title, facts, overline, done && t('completed')].filter(Boolean).join(', ');
+  const name = [overline, item.title, facts, done && t('completed')].filter(Boolean).join(', ');
   return (
     <Card tone={accent ? 'brand' : undefined} style={styles.card}>
       <Touchable aria-label={name} onPress={onPress} style={styles.body}>

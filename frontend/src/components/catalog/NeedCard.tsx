@@ -9,7 +9,7 @@ import { Text } from '../Text';
 export function NeedCard(): ReactNode {
   const { t } = useTranslation('catalog');
   return (
-    <Card tone="brand" aria-label={t('need.title')} onPress={() => navigate('YogaNeed')}>
+    <Card tone="brand" onPress={() => navigate('YogaNeed')}>
       <Row>
         <Icon name="human-handsup" size={32} color="brand" />
         <Column gap="none" grow>

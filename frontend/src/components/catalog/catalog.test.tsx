@@ -73,9 +73,9 @@ test('offline, Explore groups workouts by objective, filters them, and forgives 
 test('how a class felt moves the next suggestion at once, offline too', async () => {
   const onPlay = jest.fn();
   await renderPart(<AfterClass session={steady} onPlay={onPlay} />, sampleMember());
-  await screen.findByRole('button', { name: /^Strong.*Up next/ });
+  await screen.findByRole('button', { name: /^Up next, Strong/ });
   await userEvent.press(screen.getByRole('radio', { name: 'Too hard' }));
-  await userEvent.press(screen.getByRole('button', { name: /^Gentle.*Something gentler/ }));
+  await userEvent.press(screen.getByRole('button', { name: /^Something gentler, Gentle/ }));
   expect(onPlay).toHaveBeenCalledWith(expect.objectContaining({ id: 'Gentle' }));
 });
 

@@ -36,7 +36,9 @@ export function TodayCard(): ReactNode {
     <Section title={t(reason === 'first' ? 'home.firstClass' : 'home.today')}>
       <Card style={styles.card}>
         <Touchable
-          aria-label={[session.title, facts, done ? t('home.doneToday') : why].join(', ')}
+          aria-label={[done && t('home.doneToday'), why, session.title, facts]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => navigate('Session', { sessionId: session.id })}
           style={styles.card}
         >
