@@ -33,13 +33,7 @@ export function CoverCard({
         item={item}
         iconSize={coverHeight * 0.4}
         style={[styles.cover, { height: coverHeight }]}
-      >
-        {badge && (
-          <View aria-hidden style={styles.badge}>
-            {badge.pill}
-          </View>
-        )}
-      </Cover>
+      />
       <Column gap="none" style={styles.words}>
         <Text variant="label" numberOfLines={2}>
           {title}
@@ -48,6 +42,7 @@ export function CoverCard({
           {line}
         </Text>
       </Column>
+      {badge && <View style={styles.badge}>{badge.pill}</View>}
     </Card>
   );
 }

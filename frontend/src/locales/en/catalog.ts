@@ -29,7 +29,7 @@ export const catalog = {
   classes_one: '{{count}} class',
   classes_other: '{{count}} classes',
   doneOf: '{{done}} of {{total}} done',
-  fraction: '{{done}}/{{total}}',
+  fraction: '{{done}} of {{total}}',
   path: 'Your path',
   showMore: 'Show more',
   completed: 'Completed',
