@@ -11,6 +11,7 @@ import {
   saveTheme,
 } from './editing';
 import { takeInPicture } from './intake';
+import { eraseMarks } from './marks';
 import { addManySessions, addProgram, addSession, draftOf } from './test/catalog';
 import { TINY_PNG } from './test/media';
 
@@ -85,6 +86,9 @@ describe('members', () => {
 
     await bo.call(catalogApi.setFavourite, { ...at(second), body: { favourite: false } });
     expect((await bo.call(catalogApi.marks)).favouriteIds).toEqual([first.id]);
+
+    await eraseMarks(services.db, bo.id);
+    expect((await bo.call(catalogApi.marks)).favouriteIds).toEqual([]);
   });
 
   test('have their newest feedback stand, whichever arrives last', async () => {

@@ -1,6 +1,7 @@
 import type { feedback as feedbackSchema } from '@respite/core/catalog/entities';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import type * as z from 'zod';
+import type { Db } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { publishedSession } from './published';
 import { favourites, feedback, sessions } from './tables';
@@ -65,4 +66,9 @@ export async function giveFeedback(
       set: { feel, givenAt },
       setWhere: lte(feedback.givenAt, givenAt),
     });
+}
+
+export async function eraseMarks(tx: Db, userId: string): Promise<void> {
+  for (const table of [favourites, feedback])
+    await tx.delete(table).where(eq(table.userId, userId));
 }
