@@ -1,5 +1,5 @@
 import type { User } from '@respite/core/accounts/user';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppState, Linking } from 'react-native';
@@ -67,7 +67,9 @@ Object.assign(AppState, { currentState: 'active' });
 /** A link tapped while the app is running. */
 export const openLink = (url: string): Promise<void> => emitLink({ url });
 
-export function setAppState(currentState: 'active' | 'background'): Promise<void> {
+export async function setAppState(currentState: 'active' | 'background'): Promise<void> {
   Object.assign(AppState, { currentState });
-  return emitAppState(currentState);
+  await emitAppState(currentState);
+  // React Query began listening before the emitter above was in place.
+  await act(async () => focusManager.setFocused(currentState === 'active'));
 }

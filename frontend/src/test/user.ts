@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits for a control, as a person would, and presses it. */
 export async function press(
   name: string | RegExp,
   role: string | RegExp = 'button',
 ): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function fill(label: string, text: string): Promise<void> {
