@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns';
 import { and, inArray, lt, sql } from 'drizzle-orm';
+import { practices } from '../booking/tables';
 import { afterCommit } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { editCatalog } from './revision';
@@ -11,6 +12,7 @@ const GRACE_HOURS = 48;
 const unused = sql`(
   select ${assets.key} from ${assets}
   except select ${experts.photoKey} from ${experts}
+  except select ${practices.photoKey} from ${practices}
   except select ${themes.coverKey} from ${themes}
   except select ${programs.coverKey} from ${programs}
   except select ${sessions.coverKey} from ${sessions}

@@ -1,0 +1,122 @@
+import { ApiError } from '@respite/core/api/error';
+import type { availabilityApi, WeeklyHours } from '@respite/core/booking/availability-api';
+import { isWorking, mergeSpans } from '@respite/core/booking/slots';
+import { and, eq, gt, lt, or } from 'drizzle-orm';
+import type * as z from 'zod';
+import { users } from '../accounts/tables';
+import { only, type Db } from '../infra/database/db';
+import { badInput, notFound } from '../infra/errors';
+import type { Services } from '../infra/services';
+import { knownZone } from '../infra/zones';
+import { tellSlotsChanged } from './live';
+import { lockPeople } from './locks';
+import { savePractice } from './profile';
+import { isPractising, scheduleOf, slotsOf, windowsOf } from './schedule';
+import { appointments, availability } from './tables';
+
+type Window = typeof availability.$inferSelect;
+
+const MAX_WINDOWS = 1000;
+
+/** Under the psychologist's lock, so that no booking is granted from hours already withdrawn. */
+async function edit<Result>(
+  services: Services,
+  psychologistId: string,
+  change: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const result = await services.db.transaction(async (tx) => {
+    await lockPeople(tx, { psychologistId });
+    return change(tx);
+  });
+  tellSlotsChanged(services, psychologistId);
+  return result;
+}
+
+export async function saveWeeklyHours(
+  services: Services,
+  psychologistId: string,
+  weekly: WeeklyHours,
+): Promise<WeeklyHours> {
+  knownZone(weekly.timezone);
+  await edit(services, psychologistId, (tx) => savePractice(tx, psychologistId, weekly));
+  return weekly;
+}
+
+export function addWindow(services: Services, window: Omit<Window, 'id'>): Promise<Window> {
+  const { psychologistId, end } = window;
+  if (end <= services.clock.now()) throw badInput('end', 'end: This time is already over.');
+  return edit(services, psychologistId, async (tx) => {
+    const count = await tx.$count(availability, eq(availability.psychologistId, psychologistId));
+    if (count >= MAX_WINDOWS) {
+      const message = `You can keep ${MAX_WINDOWS} windows. Remove some, or use weekly hours.`;
+      throw new ApiError(422, 'too_many_windows', message);
+    }
+    return only(await tx.insert(availability).values(window).returning());
+  });
+}
+
+export function removeWindow(
+  services: Services,
+  psychologistId: string,
+  id: string,
+): Promise<void> {
+  return edit(services, psychologistId, async (tx) => {
+    const removed = await tx
+      .delete(availability)
+      .where(and(eq(availability.id, id), eq(availability.psychologistId, psychologistId)))
+      .returning();
+    if (removed.length === 0) throw notFound('That window');
+  });
+}
+
+export async function ownSchedule(
+  { db, clock }: Services,
+  psychologistId: string,
+): Promise<z.output<typeof availabilityApi.get.reply>> {
+  const now = clock.now();
+  const [schedule, windows, booked] = await Promise.all([
+    scheduleOf(db, psychologistId, +now),
+    db
+      .select()
+      .from(availability)
+      .where(and(eq(availability.psychologistId, psychologistId), gt(availability.end, now)))
+      .orderBy(availability.start),
+    db
+      .select({ id: appointments.id, start: appointments.start })
+      .from(appointments)
+      .where(
+        and(
+          eq(appointments.psychologistId, psychologistId),
+          eq(appointments.status, 'booked'),
+          gt(appointments.start, now),
+        ),
+      )
+      .orderBy(appointments.start),
+  ]);
+  const working = windowsOf(schedule, +now);
+  return {
+    ...schedule,
+    windows,
+    slots: slotsOf(schedule, +now).map((start) => new Date(start)),
+    uncovered: booked.filter(({ start }) => !isWorking(working, schedule.timeOff, +start)),
+  };
+}
+
+/** Deletes windows that are over, except those that still anchor the grid of one that is not. */
+export async function pruneWindows({ db, clock }: Services): Promise<void> {
+  const now = clock.now();
+  const owners = await db
+    .selectDistinct({ id: users.id })
+    .from(availability)
+    .innerJoin(users, and(eq(users.id, availability.psychologistId), isPractising))
+    .where(lt(availability.end, now));
+  for (const { id } of owners) {
+    const windows = mergeSpans(windowsOf(await scheduleOf(db, id, +now), +now));
+    const anchor = Math.min(+now, windows.find(([, end]) => end >= +now)?.[0] ?? Infinity);
+    const spent = or(
+      lt(availability.end, new Date(anchor)),
+      and(eq(availability.kind, 'time_off'), lt(availability.end, now)),
+    );
+    await db.delete(availability).where(and(eq(availability.psychologistId, id), spent));
+  }
+}
