@@ -1,0 +1,53 @@
+import { subYears } from 'date-fns';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import type { auditApi } from '@respite/core/audit/audit-api';
+import { companies, users } from '../accounts/tables';
+import type { Account } from '../infra/account';
+import type { Db } from '../infra/database/db';
+import type { Services } from '../infra/services';
+import { auditEntries } from './tables';
+
+const PAGE_SIZE = 100;
+const KEPT_YEARS = 2;
+
+/**
+ * Records a change in the transaction that makes it. A company's admins read `action`, so it must
+ * not depend on who has an account.
+ */
+export async function recordAction(
+  tx: Db,
+  { clock }: Services,
+  account: Account,
+  action: string,
+  companyId = account.companyId,
+): Promise<void> {
+  const actor = sql`(select ${users.email} from ${users} where ${users.id} = ${account.id})`;
+  await tx.insert(auditEntries).values({ at: clock.now(), actor, companyId, action });
+}
+
+export async function listActions(
+  { db }: Services,
+  { companyId }: Account,
+  cursor: string | undefined,
+): Promise<z.output<typeof auditApi.list.reply>> {
+  const { id, at, actor, action } = auditEntries;
+  const rows = await db
+    .select({ id, at, actor, action, companyName: companies.name })
+    .from(auditEntries)
+    .leftJoin(companies, eq(companies.id, auditEntries.companyId))
+    .where(
+      and(
+        companyId ? eq(auditEntries.companyId, companyId) : undefined,
+        cursor ? lt(id, Number(cursor)) : undefined,
+      ),
+    )
+    .orderBy(desc(id))
+    .limit(PAGE_SIZE + 1);
+  const items = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, id: String(row.id) }));
+  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+}
+
+export async function forgetOldActions({ db, clock }: Services): Promise<void> {
+  await db.delete(auditEntries).where(lt(auditEntries.at, subYears(clock.now(), KEPT_YEARS)));
+}

@@ -1,0 +1,82 @@
+import { and, desc, inArray, isNotNull, isNull } from 'drizzle-orm';
+import type * as z from 'zod';
+import { ApiError } from '@respite/core/api/error';
+import {
+  STAFF_ROLES,
+  type staffApi,
+  type StaffMember,
+  type StaffRole,
+} from '@respite/core/companies/staff-api';
+import { removeAccounts } from '../accounts/closing';
+import { invite } from '../accounts/invitations';
+import { invitations, users } from '../accounts/tables';
+import { recordAction } from '../audit/log';
+import type { Account } from '../infra/account';
+import { notFound } from '../infra/errors';
+import type { Services } from '../infra/services';
+import { mails } from '../infra/tables';
+
+const FAILED_MAIL_SHOWN = 200;
+
+export async function listStaff({ db, clock }: Services): Promise<StaffMember[]> {
+  const accounts = await db
+    .select()
+    .from(users)
+    .where(and(isNull(users.companyId), isNull(users.deletedAt)));
+  const invited = await db
+    .select()
+    .from(invitations)
+    .where(
+      and(
+        inArray(invitations.role, STAFF_ROLES),
+        inArray(invitations.status, ['pending', 'expired']),
+      ),
+    );
+  const byAddress = new Map<string, StaffMember>();
+  for (const { id, email, role, expiresAt } of invited.toSorted(
+    (a, b) => +a.expiresAt - +b.expiresAt,
+  )) {
+    const status = expiresAt > clock.now() ? 'invited' : 'expired';
+    byAddress.set(email, { id, email, role: role as StaffRole, firstName: null, status });
+  }
+  for (const { id, email, role, firstName } of accounts) {
+    byAddress.set(email, { id, email, role: role as StaffRole, firstName, status: 'active' });
+  }
+  return [...byAddress.values()].sort((a, b) => a.email.localeCompare(b.email));
+}
+
+export async function inviteStaff(
+  services: Services,
+  account: Account,
+  { email, role }: z.output<typeof staffApi.invite.body>,
+): Promise<void> {
+  await services.db.transaction(async (tx) => {
+    await invite(tx, services, [{ email, role, companyId: null, teamId: null }]);
+    await recordAction(tx, services, account, `Invited ${email} as ${role}`);
+  });
+}
+
+export async function removeStaff(services: Services, account: Account, id: string): Promise<void> {
+  if (id === account.id)
+    throw new ApiError(409, 'own_account', 'Another operator has to remove you.');
+  const person = (await listStaff(services)).find((candidate) => candidate.id === id);
+  if (!person) throw notFound('That person');
+  const { email, role } = person;
+  await services.db.transaction(async (tx) => {
+    await removeAccounts(tx, services, { companyId: null, role, emails: [email] });
+    await recordAction(tx, services, account, `Removed the ${role} ${email}`);
+  });
+}
+
+export async function listFailedMail({
+  db,
+}: Services): Promise<z.output<typeof staffApi.failedMail.reply>> {
+  const { id, recipient, error, status, createdAt } = mails;
+  const rows = await db
+    .select({ id, to: recipient, error, status, createdAt })
+    .from(mails)
+    .where(isNotNull(error))
+    .orderBy(desc(createdAt))
+    .limit(FAILED_MAIL_SHOWN);
+  return { items: rows.map((row) => ({ ...row, retrying: row.status === 'queued' })) };
+}

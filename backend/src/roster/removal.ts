@@ -1,0 +1,60 @@
+import { subDays } from 'date-fns';
+import { and, inArray, lt } from 'drizzle-orm';
+import { needsTypedCount, RESTORE_DAYS } from '@respite/core/roster/limits';
+import { removeAccounts } from '../accounts/closing';
+import { recordAction } from '../audit/log';
+import { companyOf, lockCompany } from '../companies/access';
+import type { Account } from '../infra/account';
+import { batchesOf } from '../infra/database/db';
+import { badInput, notFound } from '../infra/errors';
+import type { Services } from '../infra/services';
+import { listedIn } from './list';
+import { roster } from './tables';
+
+/** All or nothing. Ids that are no longer listed are passed over, so a repeat is harmless. */
+export async function removePeople(
+  services: Services,
+  account: Account,
+  ids: string[],
+  confirmCount?: number,
+): Promise<number> {
+  const companyId = companyOf(account);
+  return services.db.transaction(async (tx) => {
+    await lockCompany(tx, companyId);
+    const listed = await tx.$count(roster, listedIn(companyId));
+    if (needsTypedCount(ids.length, listed) && confirmCount !== ids.length) {
+      throw badInput(
+        'confirmCount',
+        `This removes over a tenth of the roster. Confirm the count, ${ids.length}.`,
+      );
+    }
+    const removed: string[] = [];
+    for (const batch of batchesOf(ids)) {
+      const people = await tx
+        .update(roster)
+        .set({ removedAt: services.clock.now() })
+        .where(and(listedIn(companyId), inArray(roster.id, batch)))
+        .returning({ email: roster.email });
+      const emails = people.map(({ email }) => email);
+      await removeAccounts(tx, services, { companyId, role: 'member', emails });
+      removed.push(...emails);
+    }
+    if (removed.length > 0) {
+      const who = removed.length > 1 ? `${removed.length} people` : removed[0];
+      await recordAction(tx, services, account, `Removed ${who} from the roster`);
+    }
+    return removed.length;
+  });
+}
+
+export async function removePerson(
+  services: Services,
+  account: Account,
+  id: string,
+): Promise<void> {
+  if ((await removePeople(services, account, [id], 1)) === 0) throw notFound('That person');
+}
+
+export async function forgetRemoved({ db, clock }: Services): Promise<void> {
+  await db.delete(roster).where(lt(roster.removedAt, subDays(clock.now(), RESTORE_DAYS + 1)));
+}

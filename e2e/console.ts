@@ -1,0 +1,35 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export async function signInToConsole(
+  page: Page,
+  serverUrl: string,
+  email: string,
+  password: string,
+): Promise<void> {
+  await page.goto(`${serverUrl}/console`);
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('navigation')).toBeVisible();
+}
+
+export const button = (scope: Page | Locator, name: string): Locator =>
+  scope.getByRole('button', { name, exact: true });
+
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  name: string,
+  contents: string | Buffer,
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+}
+
+export async function chooseAction(page: Page, rowName: string, action: string): Promise<void> {
+  await button(page, `Actions for ${rowName}`).click();
+  await page.getByRole('menuitem', { name: action, exact: true }).click();
+}
