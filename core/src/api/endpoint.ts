@@ -17,6 +17,8 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The most bytes of JSON, for a route that needs more than the usual 256 KiB. */
+  bodyLimit?: number;
   /** The body is a file, sent as `application/octet-stream`, of at most this many bytes. */
   uploadLimit?: number;
   /** Only the fields named here leave the server. Without it the answer is 204, or a file. */

@@ -1,0 +1,6 @@
+/** The one source of the time. SQL is handed its reading and never calls `now()`. */
+export interface Clock {
+  now: () => Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Files } from './files';
+
+export function localFiles(root: string): Files {
+  return {
+    async put(key, source) {
+      const path = join(root, key);
+      const unfinished = `${path}.${randomUUID()}.unfinished`;
+      await mkdir(dirname(path), { recursive: true });
+      try {
+        await writeFile(unfinished, source, { flush: true });
+        await rename(unfinished, path);
+      } finally {
+        await rm(unfinished, { force: true });
+      }
+    },
+    size: async (key) => statSync(join(root, key), { throwIfNoEntry: false })?.size,
+    read: async (key, range) => (await open(join(root, key))).createReadStream(range),
+    remove: (key) => rm(join(root, key), { force: true }),
+  };
+}

@@ -1,0 +1,25 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant } from './database/columns';
+
+/** One row: the key that encrypts stored data, itself encrypted with `SECRET_KEY`. */
+export const dataKeys = pgTable('data_keys', {
+  id: integer().primaryKey(),
+  wrapped: bytes().notNull(),
+});
+
+/** Mail that has not gone out. A row is deleted once its mail is sent. */
+export const mails = pgTable(
+  'mails',
+  {
+    id: uuid().primaryKey(),
+    status: text({ enum: ['queued', 'failed'] }).notNull(),
+    /** Only for invitations. Whom any other mail is for is nobody's business, the operator's included. */
+    recipient: text(),
+    /** Encrypted, and dropped on failure. */
+    content: bytes(),
+    /** Why the last attempt failed. */
+    error: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.status, table.createdAt)],
+);
