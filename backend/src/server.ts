@@ -74,7 +74,7 @@ export async function startServer(
       mail: await openOutbox({ db, clock, jobs, vault, transport }),
     };
 
-    const gate = await createGate(services);
+    const gate = createGate(services);
     const app = await createApp(services);
     const route = createRoute(app, services, gate);
     serviceRoutes(route, services);

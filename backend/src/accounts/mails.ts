@@ -1,0 +1,65 @@
+import type { Role } from '@respite/core/accounts/user';
+import type { Mail } from '../infra/mail/layout';
+
+const STAFF_WORK: Record<Exclude<Role, 'member' | 'admin'>, string> = {
+  therapist: 'as a therapist',
+  psychologist: 'as a psychologist',
+  editor: 'as a content editor',
+  operator: 'as its operator',
+};
+
+function welcomeFor(role: Role, company = ''): string[] {
+  if (role === 'member') {
+    return [
+      `${company} gives you Respite: yoga, meditation, sleep and fitness classes, a therapist to message and psychologists to talk to.`,
+      'It costs you nothing, and your employer cannot see whether you join or what you do there.',
+    ];
+  }
+  if (role === 'admin') return [`You are invited to look after Respite for ${company}.`];
+  return [`You are invited to join Respite ${STAFF_WORK[role]}.`];
+}
+
+interface Invited {
+  to: string;
+  code: string;
+  role: Role;
+  company: string | undefined;
+  days: number;
+}
+
+export const invitationMail = (
+  publicUrl: string,
+  { to, code, role, company, days }: Invited,
+): Mail => ({
+  to,
+  subject: 'Your invitation to Respite',
+  paragraphs: welcomeFor(role, company),
+  action: { label: 'Accept the invitation', url: `${publicUrl}/invite/${code}` },
+  code,
+  footnote: `You can also type this code into the app. It works once, for ${to}, within ${days} days.`,
+});
+
+export const restoredMail = (publicUrl: string, to: string): Mail => ({
+  to,
+  subject: 'Your Respite access is back',
+  paragraphs: ['Your account is as you left it. Sign in with your password.'],
+  action: { label: 'Open Respite', url: publicUrl },
+});
+
+export const resetMail = (publicUrl: string, to: string, token: string, minutes: number): Mail => ({
+  to,
+  subject: 'Choose a new password',
+  paragraphs: ['Someone asked to reset the password of your Respite account.'],
+  action: { label: 'Choose a new password', url: `${publicUrl}/reset/${token}` },
+  footnote: `The link works once, within ${minutes} minutes. If you did not ask for it, ignore this mail.`,
+});
+
+export const verifyMail = (publicUrl: string, to: string, token: string, hours: number): Mail => ({
+  to,
+  subject: 'Confirm your private address',
+  paragraphs: [
+    'Once you confirm, password resets and personal notices from Respite come only here.',
+  ],
+  action: { label: 'Confirm this address', url: `${publicUrl}/verify/${token}` },
+  footnote: `The link works once, within ${hours} hours. If you did not ask for it, ignore this mail.`,
+});

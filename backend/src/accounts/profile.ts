@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import type { User } from '@respite/core/accounts/user';
+import { type Db, only } from '../infra/database/db';
+import { knownZone } from '../infra/zones';
+import { companies, type UserRow, users } from './tables';
+
+export async function userRowOf(db: Db, userId: string): Promise<UserRow> {
+  return only(await db.select().from(users).where(eq(users.id, userId)));
+}
+
+export async function profileOf(db: Db, userId: string): Promise<User> {
+  const { user, companyName } = only(
+    await db
+      .select({ user: users, companyName: companies.name })
+      .from(users)
+      .leftJoin(companies, eq(companies.id, users.companyId))
+      .where(eq(users.id, userId)),
+  );
+  // Having a code shows that Support was used, which is part of what a seal hides.
+  return {
+    ...user,
+    companyName,
+    hasRecoveryCode: user.careSealed || user.recoveryCodeHash !== null,
+  };
+}
+
+export async function changeUser(db: Db, userId: string, changes: Partial<UserRow>): Promise<User> {
+  if (changes.timezone) knownZone(changes.timezone);
+  if (Object.keys(changes).length > 0)
+    await db.update(users).set(changes).where(eq(users.id, userId));
+  return profileOf(db, userId);
+}

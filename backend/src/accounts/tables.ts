@@ -1,0 +1,124 @@
+import { isNull, sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { GOALS, ROLES } from '@respite/core/accounts/user';
+import { instant, primaryId } from '../infra/database/columns';
+
+export const companies = pgTable('companies', {
+  id: primaryId(),
+  name: text().notNull(),
+  seatLimit: integer().notNull(),
+  status: text({ enum: ['active', 'suspended'] })
+    .notNull()
+    .default('active'),
+  createdAt: instant().notNull(),
+});
+
+export const teams = pgTable(
+  'teams',
+  {
+    id: primaryId(),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    name: text().notNull(),
+  },
+  (table) => [uniqueIndex('teams_name').on(table.companyId, sql`lower(${table.name})`)],
+);
+
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    role: text({ enum: ROLES }).notNull(),
+    /** In lower case. */
+    email: text().notNull(),
+    passwordHash: text().notNull(),
+    firstName: text().notNull(),
+    companyId: uuid().references(() => companies.id),
+    teamId: uuid().references(() => teams.id, { onDelete: 'set null' }),
+    goals: text({ enum: GOALS }).array().notNull().default([]),
+    reminderTime: text(),
+    timezone: text().notNull().default('UTC'),
+    healthConnected: boolean().notNull().default(false),
+    hideStreak: boolean().notNull().default(false),
+    onboarded: boolean().notNull().default(false),
+    privateEmail: text(),
+    pendingPrivateEmail: text(),
+    recoveryCodeHash: text(),
+    careSealed: boolean().notNull().default(false),
+    consentVersion: integer(),
+    consentedAt: instant(),
+    createdAt: instant().notNull(),
+    /** Set by removal and by deletion alike. The account is live while this is null. */
+    deletedAt: instant(),
+    /** Set by removal only: until then, inviting the person again brings the account back. */
+    restorableUntil: instant(),
+  },
+  (table) => [
+    uniqueIndex('users_live_email').on(table.email).where(isNull(table.deletedAt)),
+    index('users_live_by_company').on(table.companyId, table.role).where(isNull(table.deletedAt)),
+    index('users_by_team').on(table.teamId),
+    index('users_staff').on(table.role).where(isNull(table.companyId)),
+    index('users_closed')
+      .on(table.email)
+      .where(sql`${table.deletedAt} is not null`),
+  ],
+);
+
+/** An invitation is expired when it is still pending after `expiresAt`. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    code: text().primaryKey(),
+    email: text().notNull(),
+    role: text({ enum: ROLES }).notNull(),
+    companyId: uuid().references(() => companies.id),
+    teamId: uuid().references(() => teams.id, { onDelete: 'set null' }),
+    status: text({ enum: ['pending', 'used', 'revoked'] }).notNull(),
+    expiresAt: instant().notNull(),
+    usedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.email), index().on(table.usedBy)],
+);
+
+/** One device's sign-in. Deleting the row ends it. */
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const refreshTokens = pgTable(
+  'refresh_tokens',
+  {
+    hash: text().primaryKey(),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    firstUsedAt: instant(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.signInId), index().on(table.expiresAt)],
+);
+
+/** Single-use links sent by mail. */
+export const mailedTokens = pgTable(
+  'mailed_tokens',
+  {
+    hash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    purpose: text({ enum: ['reset', 'verify'] }).notNull(),
+    sentTo: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,3 @@
+import type { Subject } from '../infra/subject';
+
+export const chat: Subject = {};
