@@ -1,3 +1,0 @@
-import type { Subject } from '../infra/subject';
-
-export const calls: Subject = {};
