@@ -1,0 +1,209 @@
+import { meApi } from '@respite/core/accounts/me-api';
+import { type NewCompletion, practiceApi } from '@respite/core/practice/api';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { sessions } from '../catalog/tables';
+import { addSession } from '../catalog/test/catalog';
+import { startTestServer } from '../test/server';
+
+let server: Awaited<ReturnType<typeof startTestServer>>;
+let member: Awaited<ReturnType<typeof newMember>>;
+let sessionId: string;
+
+const newMember = () => server.member();
+const travelTo = (time: string) => server.clock.set(new Date(time));
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  travelTo('2027-11-01T12:00:00Z');
+  member = await newMember();
+  sessionId = (await addSession(server.services, { title: 'Ease your back' })).id;
+});
+
+const statusOf = (body: NewCompletion) =>
+  member.withAccess(async (token) => {
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    const request = { method: 'POST', headers, body: JSON.stringify(body) };
+    return (await fetch(`${server.url}/api/completions`, request)).status;
+  });
+
+const complete = (completedAt: string, timezone = 'UTC', changes: Partial<NewCompletion> = {}) =>
+  member.call(practiceApi.complete, {
+    body: { sessionId, completedAt, timezone, minutes: 9, ...changes },
+  });
+
+const progress = (month?: string) => member.call(practiceApi.progress, { query: { month } });
+
+describe('streaks', () => {
+  test('one completion on Monday 07:00 is 1 on Tuesday 23:59, and 0 on Wednesday 00:00', async () => {
+    await complete('2027-02-01T07:00:00Z');
+    travelTo('2027-02-02T23:59:00Z');
+    expect(await progress()).toMatchObject({ currentStreak: 1, bestStreak: 1 });
+    travelTo('2027-02-03T00:00:00Z');
+    expect(await progress()).toMatchObject({ currentStreak: 0, bestStreak: 1 });
+  });
+
+  test('2 February 01:30Z in Los Angeles counts for 1 February', async () => {
+    const { localDate } = await complete('2027-02-02T01:30:00Z', 'America/Los_Angeles');
+    expect(localDate).toBe('2027-02-01');
+  });
+
+  test('moving from Paris to New York changes no date', async () => {
+    await complete('2027-02-01T12:00:00+01:00', 'Europe/Paris');
+    await complete('2027-02-02T00:30:00+01:00', 'Europe/Paris');
+    await member.call(meApi.update, { body: { timezone: 'America/New_York' } });
+    expect(await progress('2027-02')).toMatchObject({
+      days: ['2027-02-01', '2027-02-02'],
+      bestStreak: 2,
+    });
+  });
+
+  test('00:10 and 23:50 on the day that the clocks go back are one day', async () => {
+    await complete('2027-10-31T00:10:00+02:00', 'Europe/Paris');
+    await complete('2027-10-31T23:50:00+01:00', 'Europe/Paris');
+    expect(await progress('2027-10')).toMatchObject({
+      days: ['2027-10-31'],
+      bestStreak: 1,
+      totalMinutes: 18,
+    });
+  });
+
+  test('a late upload joins two runs, however old it is', async () => {
+    for (const day of ['01-31', '02-02', '02-01']) await complete(`2025-${day}T12:00:00Z`);
+    expect(await progress('2025-02')).toEqual({
+      currentStreak: 0,
+      bestStreak: 3,
+      totalMinutes: 27,
+      days: ['2025-02-01', '2025-02-02'],
+      runs: [{ from: '2025-01-31', to: '2025-02-03' }],
+    });
+  });
+});
+
+describe('completions', () => {
+  const monday = '2027-02-01T07:00:00.000Z';
+
+  test('ten uploads at once store one, dated Monday; the first answers 201 and the rest 200', async () => {
+    const body = { sessionId, completedAt: monday, timezone: 'UTC', minutes: 9 };
+    const statuses = await Promise.all(Array.from({ length: 10 }, () => statusOf(body)));
+
+    expect(statuses.sort()).toEqual([...Array(9).fill(200), 201]);
+    expect(await progress('2027-02')).toMatchObject({ days: ['2027-02-01'], totalMinutes: 9 });
+    const { items } = await member.call(practiceApi.completionsOn, {
+      params: { date: '2027-02-01' },
+    });
+    expect(items).toEqual([
+      { sessionId, title: 'Ease your back', completedAt: monday, minutes: 9 },
+    ]);
+  });
+
+  test('a repeat changes nothing, except that playing on raises the minutes', async () => {
+    const first = await complete(monday);
+    expect(await complete(monday, 'Pacific/Honolulu', { minutes: 10 })).toEqual(first);
+    await complete(monday, 'UTC', { minutes: 10, playedOn: true });
+
+    expect(await complete(monday, 'UTC', { minutes: 9, playedOn: true })).toEqual({
+      ...first,
+      minutes: 10,
+    });
+    expect((await progress()).totalMinutes).toBe(10);
+  });
+
+  test.each([
+    [{ sessionId: '00000000-0000-4000-8000-000000000000' }, { status: 404 }],
+    [{ timezone: 'Mars/Olympus' }, { status: 400, field: 'timezone' }],
+    [{ minutes: 11 }, { status: 400, field: 'minutes' }],
+    [{ minutes: -1 }, { status: 400, field: 'minutes' }],
+  ])('%o is refused, and nothing is stored', async (changes, refusal) => {
+    await expect(complete(monday, 'UTC', changes)).rejects.toMatchObject(refusal);
+    expect(await progress()).toEqual({
+      currentStreak: 0,
+      bestStreak: 0,
+      totalMinutes: 0,
+      days: [],
+      runs: [],
+    });
+  });
+
+  test('one more than five minutes ahead is refused until it is due', async () => {
+    travelTo('2027-02-01T06:54:59Z');
+    await expect(complete(monday)).rejects.toMatchObject({ status: 422, code: 'not_yet_due' });
+    travelTo('2027-02-01T06:55:00Z');
+    expect((await complete(monday)).localDate).toBe('2027-02-01');
+  });
+
+  test('a session that was unpublished since still counts, and a draft does not exist', async () => {
+    await server.services.db
+      .update(sessions)
+      .set({ published: false })
+      .where(eq(sessions.id, sessionId));
+    expect((await complete(monday)).minutes).toBe(9);
+
+    const draft = await addSession(server.services, { published: false });
+    await expect(complete(monday, 'UTC', { sessionId: draft.id })).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+});
+
+describe('positions', () => {
+  const at = (time: string) => `2027-02-01T${time}:00.000Z`;
+  const save = (positionSec: number, updatedAt: string, played = [{ from: 0, to: 60 }]) =>
+    member.call(practiceApi.savePosition, {
+      params: { id: sessionId },
+      body: { positionSec, played, updatedAt },
+    });
+  const stored = async (who = member) =>
+    (await who.call(practiceApi.position, { params: { id: sessionId } })).playthrough;
+
+  test('the newest wins, even when it is a rewind or arrives first', async () => {
+    await save(120, at('10:00'));
+    await save(400, at('10:20'));
+    await save(130, at('10:01'));
+    expect(await stored()).toEqual({
+      positionSec: 400,
+      played: [{ from: 0, to: 60 }],
+      updatedAt: at('10:20'),
+    });
+    await save(60, at('10:30'));
+    expect((await stored())?.positionSec).toBe(60);
+  });
+
+  test('a device whose clock runs ahead does not outrank later saves', async () => {
+    travelTo(at('10:00'));
+    await save(400, at('18:00'));
+    travelTo(at('10:05'));
+    await save(60, at('10:05'));
+    expect((await stored())?.positionSec).toBe(60);
+  });
+
+  test('overlapping played spans are refused', async () => {
+    const twice = [0, 0].map((from) => ({ from, to: 300 }));
+    await expect(save(300, at('10:00'), twice)).rejects.toMatchObject({
+      status: 400,
+      field: 'played',
+    });
+  });
+
+  test('history lists what was begun or completed, for its own member only', async () => {
+    const begun = await addSession(server.services, {});
+    await complete(at('09:00'), 'UTC', { sessionId: begun.id, minutes: 0 });
+    await save(120, at('10:00'));
+    expect((await member.call(practiceApi.history)).items).toEqual([
+      { sessionId, lastCompletedAt: null, lastPlayedAt: at('10:00'), positionSec: 120 },
+      {
+        sessionId: begun.id,
+        lastCompletedAt: at('09:00'),
+        lastPlayedAt: at('09:00'),
+        positionSec: 0,
+      },
+    ]);
+
+    const colleague = await newMember();
+    expect((await colleague.call(practiceApi.history)).items).toEqual([]);
+    expect(await stored(colleague)).toBeNull();
+  });
+});

@@ -1,0 +1,82 @@
+import type { practiceApi } from '@respite/core/practice/api';
+import { datesInMonth, streakOf } from '@respite/core/practice/streak';
+import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
+import type * as z from 'zod';
+import { sessions } from '../catalog/tables';
+import type { Account } from '../infra/account';
+import { type Db, prepared } from '../infra/database/db';
+import type { Services } from '../infra/services';
+import { localDateOf } from './local-date';
+import { completions, playbackPositions, practiceTotals } from './tables';
+
+type Reply<Name extends 'progress' | 'history' | 'completionsOn'> = z.output<
+  (typeof practiceApi)[Name]['reply']
+>;
+
+const findTotals = prepared((db) =>
+  db
+    .select({ runs: practiceTotals.runs, minutes: practiceTotals.minutes })
+    .from(practiceTotals)
+    .where(eq(practiceTotals.userId, sql.placeholder('userId')))
+    .prepare('practice_totals'),
+);
+
+export async function progressOf(
+  { db, clock }: Services,
+  member: Account,
+  month: string | undefined,
+): Promise<Reply<'progress'>> {
+  const [{ runs, minutes } = { runs: [], minutes: 0 }] = await findTotals(db).execute({
+    userId: member.id,
+  });
+  const today = localDateOf(clock.now(), member.timezone);
+  return {
+    ...streakOf(runs, today),
+    totalMinutes: minutes,
+    days: datesInMonth(runs, month ?? today.slice(0, 7)),
+    runs,
+  };
+}
+
+/** Oldest first: all of them, or those of one date. */
+export function completionsOf(
+  db: Db,
+  userId: string,
+  date?: string,
+): Promise<Reply<'completionsOn'>['items']> {
+  const { sessionId, completedAt, localDate, minutes } = completions;
+  return db
+    .select({ sessionId, title: sessions.title, completedAt, localDate, minutes })
+    .from(completions)
+    .innerJoin(sessions, eq(sessions.id, sessionId))
+    .where(and(eq(completions.userId, userId), date ? eq(localDate, date) : undefined))
+    .orderBy(completedAt);
+}
+
+/** One row for each session begun or completed, most recently played first. */
+export function historyOf(db: Db, userId: string): Promise<Reply<'history'>['items']> {
+  const done = db
+    .select({ sessionId: completions.sessionId, at: max(completions.completedAt).as('at') })
+    .from(completions)
+    .where(eq(completions.userId, userId))
+    .groupBy(completions.sessionId)
+    .as('done');
+  const begun = db
+    .select()
+    .from(playbackPositions)
+    .where(eq(playbackPositions.userId, userId))
+    .as('begun');
+  const lastPlayedAt: SQL<Date> = sql`greatest(${done.at}, ${begun.updatedAt})`.mapWith(
+    completions.completedAt,
+  );
+  return db
+    .select({
+      sessionId: sql<string>`coalesce(${done.sessionId}, ${begun.sessionId})`,
+      lastCompletedAt: sql`${done.at}`.mapWith(completions.completedAt),
+      lastPlayedAt,
+      positionSec: sql<number>`coalesce(${begun.positionSec}, 0)`,
+    })
+    .from(done)
+    .fullJoin(begun, eq(begun.sessionId, done.sessionId))
+    .orderBy(desc(lastPlayedAt));
+}
