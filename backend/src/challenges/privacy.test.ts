@@ -1,0 +1,87 @@
+import { challengeApi } from '@respite/core/challenges/api';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import type { Actor } from '../test/server';
+import { useServer } from '../test/use';
+import { entries } from './tables';
+import { companyWithChallenge } from './test/company';
+
+const server = await useServer();
+
+describe('the leaderboard', () => {
+  it('divides by active members, hides small groups, and drops leavers', async () => {
+    const acme = await companyWithChallenge(server);
+    const [ana, ben] = await acme.team('Design', [9000, 1000, null]);
+    const [cleo] = await acme.team('Sales', [600, 600, 600, 600, 600, null]);
+    await acme.team('Empty', []);
+    const seenBy = async (member: Actor) =>
+      (await acme.view(member)).leaderboard.map(({ name, score }) => `${name} ${score}`);
+
+    expect(await seenBy(ana)).toEqual(['Design 3333', 'Sales 500', 'Empty 0']);
+    expect(await seenBy(cleo)).toEqual(['Sales 500', 'Empty 0', 'Design null']);
+    expect((await acme.view(ana)).myTeam).toMatchObject({ name: 'Design', members: 3 });
+
+    await acme.remove(ben);
+    await acme.remove(cleo);
+    expect(await seenBy(ana)).toEqual(['Design 4500', 'Empty 0', 'Sales null']);
+  });
+
+  it('does not exist for another company, and is closed to the admin', async () => {
+    const acme = await companyWithChallenge(server);
+    const other = await companyWithChallenge(server);
+    const [stranger] = await other.team('Design', [1]);
+    const attempts = await Promise.allSettled([
+      acme.view(stranger),
+      acme.join(stranger),
+      acme.send(stranger, { '2027-02-09': 1 }),
+      other.admin.call(challengeApi.delete, { params: acme.params }),
+      acme.view(acme.admin),
+    ]);
+    expect(attempts).toMatchObject(
+      [404, 404, 404, 404, 403].map((status) => ({ reason: { status } })),
+    );
+  });
+});
+
+describe('the admin’s total', () => {
+  it('waits for five contributors, and for midnight UTC', async () => {
+    const acme = await companyWithChallenge(server);
+    const [ana] = await acme.team('Design', [0, 100, 100, 100, 100]);
+    server.setTime(new Date('2027-02-11T23:59Z'));
+    await acme.send(ana, { '2027-02-11': 50 });
+    expect(await acme.total()).toBeNull();
+    server.setTime(new Date('2027-02-12T00:00Z'));
+    expect(await acme.total()).toBe(450);
+  });
+
+  it('is midnight’s, even when a past day is corrected before the admin looks', async () => {
+    const acme = await companyWithChallenge(server);
+    const [ana] = await acme.team('Design', [100, 100, 100, 100, 100]);
+    server.setTime(new Date('2027-02-11T09:00Z'));
+    await acme.send(ana, { '2027-02-09': 7000 });
+    expect(await acme.total()).toBe(500);
+    server.setTime(new Date('2027-02-12T09:00Z'));
+    expect(await acme.total()).toBe(7400);
+  });
+
+  it('does not move when someone is removed, or later purged', async () => {
+    const acme = await companyWithChallenge(server);
+    const [ana] = await acme.team('Design', [5000, 100, 100, 100, 100]);
+    await acme.remove(ana);
+    server.setTime(new Date('2027-02-11T09:00Z'));
+    expect(await acme.total()).toBe(5400);
+
+    await acme.purge(ana);
+    server.setTime(new Date('2027-02-12T09:00Z'));
+    expect(await acme.total()).toBe(5400);
+    expect(await server.services.db.$count(entries, eq(entries.userId, ana.id))).toBe(0);
+  });
+
+  it('comes with nothing about people or teams', async () => {
+    const acme = await companyWithChallenge(server);
+    const { items } = await acme.admin.call(challengeApi.totals);
+    expect(Object.keys(items[0]!).sort().join(' ')).toBe(
+      'companyId endDate goal id metric phase startDate title total',
+    );
+  });
+});

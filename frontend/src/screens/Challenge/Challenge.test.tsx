@@ -1,0 +1,92 @@
+import { challengeApi } from '@respite/core/challenges/api';
+import type { Metric } from '@respite/core/challenges/rules';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { addDays, lightFormat } from 'date-fns';
+import { Platform } from 'react-native';
+import { api } from '../../services/api';
+import { queryClient } from '../../services/queryClient';
+import { healthData } from '../../test/healthData';
+import { launchApp, openLink } from '../../test/phone';
+import { newTeamMember, signInAs } from '../../test/server';
+
+const STORE = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
+const day = (offset: number) => lightFormat(addDays(new Date(), offset), 'yyyy-MM-dd');
+
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+/** Leaves the app, comes back, and waits until whatever that set off is done. */
+async function reopen() {
+  // The query client began to watch AppState before the harness could speak for it.
+  await act(async () => [false, true].forEach((focused) => focusManager.setFocused(focused)));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
+/** A member alone in team Design joins a challenge that began three days ago. */
+async function joinAndConnect(metric: Metric) {
+  const { member, admin } = await newTeamMember('Design');
+  const { id } = await admin.call(challengeApi.create, {
+    body: { title: 'Winter walk', metric, startDate: day(-3), endDate: day(10), goal: 200_000 },
+  });
+  await signInAs(member);
+  await launchApp('respite://team');
+  await press(/Winter walk/);
+  await press('Join');
+  await screen.findByText(/teammates may be able to work out your steps/);
+  await press('Join the challenge');
+  await press(`Connect ${STORE}`);
+  return () => api.call(challengeApi.get, { params: { id } });
+}
+
+beforeEach(() => healthData.reset());
+
+test('acceptance check 10: a walk updates today’s entry and raises the leaderboard', async () => {
+  healthData.record('steps', day(-4), 9000);
+  healthData.record('steps', day(-2), 1000);
+  healthData.record('steps', day(0), 4000);
+  const stored = await joinAndConnect('steps');
+  await screen.findByLabelText('Place 1, Design, Your team, 5,000 steps');
+
+  // The watch counts 6,000 of a walk of which the phone counted 4,000.
+  healthData.record('steps', day(0), 6000);
+  await reopen();
+  await reopen();
+  await screen.findByLabelText('Place 1, Design, Your team, 7,000 steps');
+  expect(screen.getByText('Today: 6,000 steps')).toBeOnTheScreen();
+  expect(await stored()).toMatchObject({ myToday: 6000, myTotal: 7000 });
+});
+
+test('acceptance check 11: a day of 250,000 steps is stored as 100,000', async () => {
+  healthData.record('steps', day(0), 250_000);
+  const stored = await joinAndConnect('steps');
+  await screen.findByText('Today: 100,000 steps');
+  expect((await stored()).myTotal).toBe(100_000);
+});
+
+test('revoking access stops the sync, and past entries stay', async () => {
+  healthData.record('metres', day(0), 5249.6);
+  const stored = await joinAndConnect('distance_m');
+  await screen.findByText('Today: 5.2 km');
+
+  healthData.access = 'refused';
+  healthData.record('metres', day(0), 9000);
+  await reopen();
+  await screen.findByText(
+    Platform.OS === 'ios' ? /Nothing has come from Apple Health/ : /Connect Health Connect so/,
+  );
+  expect((await stored()).myTotal).toBe(5250);
+});
+
+test('switching the connection off in Profile stops the sync', async () => {
+  healthData.record('steps', day(0), 1000);
+  const stored = await joinAndConnect('steps');
+  await screen.findByText('Today: 1,000 steps');
+  await openLink('respite://profile');
+  await press(new RegExp(STORE), 'switch');
+  await screen.findByText('Syncing has stopped. What you contributed stays.');
+
+  healthData.record('steps', day(0), 9000);
+  await reopen();
+  expect((await stored()).myTotal).toBe(1000);
+});
