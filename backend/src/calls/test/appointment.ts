@@ -1,0 +1,21 @@
+import { addMinutes } from 'date-fns';
+import { appointments } from '../../booking/tables';
+import { only } from '../../infra/database/db';
+import type { TestServer } from '../../test/server';
+
+/** Two new people with an appointment, too near to have been booked just now. */
+export async function arrangeCall(server: TestServer, { startsInMin = 0 } = {}) {
+  const member = await server.account('member');
+  const psychologist = await server.account('psychologist');
+  const createdAt = server.now();
+  const row = {
+    memberId: member.id,
+    psychologistId: psychologist.id,
+    start: addMinutes(createdAt, startsInMin),
+    createdAt,
+  };
+  const { id, start, roomId } = only(
+    await server.services.db.insert(appointments).values(row).returning(),
+  );
+  return { member, psychologist, start, roomId, params: { id } };
+}
