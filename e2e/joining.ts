@@ -1,0 +1,41 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { PASSWORD } from './employer';
+
+export const button = (page: Page | Locator, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
+export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
+
+type Press = (control: Locator) => Promise<void>;
+const tap: Press = (control) => control.click();
+
+/** Types into the field that a step focuses by itself. */
+async function answer(page: Page, label: string, text: string, press: Press): Promise<void> {
+  await expect(field(page, label)).toBeFocused();
+  await page.keyboard.insertText(text);
+  await press(button(page, 'Continue'));
+}
+
+/** From an open invitation link to the consent step. */
+export async function giveDetails(page: Page, email: string, press = tap): Promise<void> {
+  await answer(page, 'Work e-mail', email, press);
+  await answer(page, 'First name', 'Ana', press);
+  await answer(page, 'Password', PASSWORD, press);
+  await expect(heading(page, 'What your employer sees')).toBeVisible();
+}
+
+/** From the consent step to Home. */
+export async function finishJoining(page: Page, press = tap): Promise<void> {
+  await press(button(page, 'Agree and create account'));
+  await press(page.getByRole('checkbox', { name: 'Ease stress' }));
+  await press(button(page, 'Continue'));
+  await press(button(page, 'Remind me'));
+  await press(button(page, 'Finish'));
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
+  await field(page, 'Work e-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
