@@ -119,6 +119,20 @@ CREATE TABLE "practices" (
 	"hours" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "call_seats" (
+	"appointment_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "call_seats_appointment_id_role_pk" PRIMARY KEY("appointment_id","role")
+);
+--> statement-breakpoint
+CREATE TABLE "class_suggestions" (
+	"appointment_id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"suggested_at" timestamp (3) with time zone NOT NULL,
+	"dismissed" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"key" text PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -210,6 +224,80 @@ CREATE TABLE "themes" (
 	CONSTRAINT "themes_topic_unique" UNIQUE("topic")
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"metric" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"goal" integer NOT NULL,
+	"published_total" bigint,
+	"published_on" date NOT NULL,
+	"purged_total" bigint DEFAULT 0 NOT NULL,
+	"purged_contributors" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "challenge_entries" (
+	"challenge_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"team_id" uuid,
+	"date" date NOT NULL,
+	"value" integer NOT NULL,
+	"source" text NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "challenge_entries_challenge_id_user_id_date_pk" PRIMARY KEY("challenge_id","user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "challenge_participants" (
+	"challenge_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"total" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "challenge_participants_challenge_id_user_id_pk" PRIMARY KEY("challenge_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"therapist_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"member_read_seq" integer DEFAULT 0 NOT NULL,
+	"therapist_read_seq" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"last_message_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"body" "bytea",
+	"audio_key" uuid,
+	"duration_sec" real,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reply_hours" (
+	"therapist_id" uuid PRIMARY KEY NOT NULL,
+	"timezone" text NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"from" text NOT NULL,
+	"to" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_clips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"conversation_id" uuid,
+	"type" text NOT NULL,
+	"duration_sec" real NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "company_admins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -238,6 +326,31 @@ CREATE TABLE "mails" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "completions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"completed_at" timestamp (3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"minutes" integer NOT NULL,
+	CONSTRAINT "completions_userId_sessionId_completedAt_unique" UNIQUE("user_id","session_id","completed_at")
+);
+--> statement-breakpoint
+CREATE TABLE "playback_positions" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"position_sec" integer NOT NULL,
+	"played" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "playback_positions_user_id_session_id_pk" PRIMARY KEY("user_id","session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "practice_totals" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"runs" datemultirange NOT NULL,
+	"minutes" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "roster" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -263,6 +376,9 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_member_id_users_id_fk" F
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_psychologist_id_users_id_fk" FOREIGN KEY ("psychologist_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability" ADD CONSTRAINT "availability_psychologist_id_users_id_fk" FOREIGN KEY ("psychologist_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practices" ADD CONSTRAINT "practices_psychologist_id_users_id_fk" FOREIGN KEY ("psychologist_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_seats" ADD CONSTRAINT "call_seats_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_suggestions" ADD CONSTRAINT "class_suggestions_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_suggestions" ADD CONSTRAINT "class_suggestions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "experts" ADD CONSTRAINT "experts_photo_key_assets_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."assets"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -273,8 +389,21 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_cover_key_assets_key_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_media_key_assets_key_fk" FOREIGN KEY ("media_key") REFERENCES "public"."assets"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "themes" ADD CONSTRAINT "themes_cover_key_assets_key_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."assets"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_participant_fk" FOREIGN KEY ("challenge_id","user_id") REFERENCES "public"."challenge_participants"("challenge_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_participants" ADD CONSTRAINT "challenge_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_therapist_id_users_id_fk" FOREIGN KEY ("therapist_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_hours" ADD CONSTRAINT "reply_hours_therapist_id_users_id_fk" FOREIGN KEY ("therapist_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_admins" ADD CONSTRAINT "company_admins_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_counts" ADD CONSTRAINT "seat_counts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "completions" ADD CONSTRAINT "completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "completions" ADD CONSTRAINT "completions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_positions" ADD CONSTRAINT "playback_positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_positions" ADD CONSTRAINT "playback_positions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_totals" ADD CONSTRAINT "practice_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster" ADD CONSTRAINT "roster_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roster" ADD CONSTRAINT "roster_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
@@ -297,5 +426,14 @@ CREATE INDEX "appointments_unannounced" ON "appointments" USING btree ("created_
 CREATE UNIQUE INDEX "appointments_member_id_idempotency_key_index" ON "appointments" USING btree ("member_id","idempotency_key") WHERE "appointments"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "availability_psychologist_id_start_index" ON "availability" USING btree ("psychologist_id","start");--> statement-breakpoint
 CREATE INDEX "sessions_program_id_index" ON "sessions" USING btree ("program_id");--> statement-breakpoint
+CREATE INDEX "challenges_company_id_end_date_index" ON "challenges" USING btree ("company_id","end_date");--> statement-breakpoint
+CREATE INDEX "challenge_participants_user_id_index" ON "challenge_participants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversations_member_id_index" ON "conversations" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "conversations_therapist_id_status_index" ON "conversations" USING btree ("therapist_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_one_therapist" ON "conversations" USING btree ("member_id") WHERE "conversations"."therapist_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "voice_clips_conversation_id_index" ON "voice_clips" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "mails_status_created_at_index" ON "mails" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "completions_user_id_local_date_index" ON "completions" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "roster_team_id_index" ON "roster" USING btree ("team_id");

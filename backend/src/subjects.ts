@@ -8,7 +8,7 @@ import { practice } from './practice';
 import { booking } from './booking';
 import { calls } from './calls';
 import { chat } from './chat';
-import { challenges } from './challenges';
+import { challengesSubject } from './challenges';
 import type { Subject } from './infra/subject';
 
 export const subjects: readonly Subject[] = [
@@ -22,5 +22,5 @@ export const subjects: readonly Subject[] = [
   booking,
   calls,
   chat,
-  challenges,
+  challengesSubject,
 ];

@@ -96,3 +96,8 @@ export async function restoreAccounts(
     .where(isAnyOf(users.id, ids))
     .returning();
 }
+
+/** Closes a suspended company's sockets. Its sign-ins are kept, and refused while it lasts. */
+export function endAccess(tx: Db, { live }: Services, companyId: string): void {
+  afterCommit(tx, () => live.disconnect([rooms.company(companyId)]));
+}

@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { ApiError } from '@respite/core/api/error';
 import type { companyApi } from '@respite/core/companies/company-api';
 import { removeAccounts } from '../accounts/closing';
-import { invite } from '../accounts/invitations';
+import { invite } from '../accounts/invite';
 import { users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';

@@ -8,7 +8,7 @@ import {
   type StaffRole,
 } from '@respite/core/companies/staff-api';
 import { removeAccounts } from '../accounts/closing';
-import { invite } from '../accounts/invitations';
+import { invite } from '../accounts/invite';
 import { invitations, users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';

@@ -17,6 +17,8 @@ export interface Jobs {
   ) => Promise<Queue<Data>>;
   /** Runs on one instance at the times of a cron line, in UTC. */
   repeat: (name: string, cron: string, run: () => Promise<unknown>) => Promise<void>;
+  /** Runs a repeated job in a moment, without waiting for its time. Requests close together share one run. */
+  hasten: (name: string) => void;
   stop: () => Promise<void>;
 }
 
@@ -27,6 +29,7 @@ export async function startJobs(database: Database, log: Log): Promise<Jobs> {
   const boss = new PgBoss(database.queue);
   boss.on('error', (err) => log.warn({ err }, 'The job queue met a fault'));
   await boss.start();
+  const hastenedAt = new Map<string, number>();
 
   /** pg-boss stores what a job throws, so it gets only what is safe to keep. */
   async function attempt(job: string, run: () => Promise<unknown>): Promise<void> {
@@ -64,6 +67,15 @@ export async function startJobs(database: Database, log: Log): Promise<Jobs> {
       await boss.schedule(name, cron);
       // Catches up on whatever fell due while no server ran.
       await boss.send(name);
+      hastenedAt.set(name, -Infinity);
+    },
+    hasten(name) {
+      const last = hastenedAt.get(name);
+      if (last === undefined || performance.now() - last < 1000) return;
+      hastenedAt.set(name, performance.now());
+      boss
+        .send(name, null, { startAfter: 2 })
+        .catch((err: unknown) => log.warn({ err }, 'A job could not be hastened'));
     },
     stop: () => boss.stop({ timeout: 10_000 }),
   };

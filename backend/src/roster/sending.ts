@@ -1,7 +1,7 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { subDays } from 'date-fns';
 import { ApiError } from '@respite/core/api/error';
-import { invite } from '../accounts/invitations';
+import { invite } from '../accounts/invite';
 import { recordAction } from '../audit/log';
 import { auditEntries } from '../audit/tables';
 import { companyOf, lockCompany } from '../companies/access';

@@ -7,7 +7,7 @@ import type { User } from '@respite/core/accounts/user';
 import { type Client, createClient } from '@respite/core/api/client';
 import { companyApi } from '@respite/core/companies/company-api';
 import { rosterApi } from '@respite/core/roster/roster-api';
-import { invite } from '../../accounts/invitations';
+import { invite } from '../../accounts/invite';
 import { rowsOf } from '../../infra/database/db';
 import { mailFolderOf } from '../../infra/mail/transport';
 import { startTestServer } from '../../test/server';

@@ -20,10 +20,12 @@ export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
 
 /** Builds a prepared statement once for each database: `const find = prepared((db) => ….prepare('find'))`. */
 export function prepared<Statement>(build: (db: Db) => Statement): (db: Db) => Statement {
-  const built = new WeakMap<Db, Statement>();
+  const built = new WeakMap<object, Statement>();
   return (db) => {
-    const statement = built.get(db) ?? build(db);
-    built.set(db, statement);
+    // A transaction's handle is new each time, but its pooled connection lasts.
+    const { client } = db._.session as unknown as { client: object };
+    const statement = built.get(client) ?? build(db);
+    built.set(client, statement);
     return statement;
   };
 }

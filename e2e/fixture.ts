@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startTestServer, type TestOptions, type TestServer } from '../backend/src/test/server';
+
+export { expect };
+
+/** Each test has the real server to itself. Change it with `test.use({ serverOptions })`. */
+export const test = base.extend<{ serverOptions: TestOptions; server: TestServer }>({
+  serverOptions: [{}, { option: true }],
+  server: async ({ serverOptions }, use) => {
+    const server = await startTestServer(serverOptions);
+    await use(server);
+    await server.stop();
+  },
+  baseURL: ({ server }, use) => use(server.url),
+});
+
+/** Signs in to the app through its own form. */
+export async function signIn(
+  page: Page,
+  server: TestServer,
+  account: { email: string; password: string },
+): Promise<void> {
+  await page.goto(`${server.url}/sign-in`);
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(account.email);
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('tab').first()).toBeVisible();
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  const scan = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
+  // Text that is still fading in fails on contrast, so this waits for the page to settle.
+  await expect
+    .poll(async () =>
+      (await scan.analyze()).violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`),
+    )
+    .toEqual([]);
+}
