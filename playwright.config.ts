@@ -3,6 +3,10 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'quick', testIgnore: '*.long.spec.ts' },
+    { name: 'long', testMatch: '*.long.spec.ts', timeout: 1_200_000 },
+  ],
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 2,
