@@ -17,7 +17,7 @@ const commaList = (item: RegExp, example: string): z.ZodType<string[]> =>
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .refine((list) => list.every((entry) => item.test(entry)), `must look like ${example}`);
 
-export const secretKey = z.string().min(32, 'must have 32 characters or more');
+const secretKey = z.string().min(32, 'must have 32 characters or more');
 
 const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -45,7 +45,6 @@ const schema = z.object({
   OPERATOR_EMAIL: email.optional(),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  METRICS_PORT: wholeNumber(1, 65535).optional(),
   IOS_APP_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must look like ABCDE12345.app.respite')

@@ -70,9 +70,3 @@ async function dataKeyOf(db: Db, settings: Settings): Promise<Buffer> {
 export async function openVault(db: Db, settings: Settings): Promise<Vault> {
   return vaultOf(await dataKeyOf(db, settings));
 }
-
-/** Wraps the data key with `newSecret`. Nothing else is rewritten, and nobody is signed out. */
-export async function rewrapDataKey(db: Db, settings: Settings, newSecret: string): Promise<void> {
-  const dataKey = await dataKeyOf(db, settings);
-  await db.update(dataKeys).set({ wrapped: vaultOf(newSecret).seal(dataKey) });
-}

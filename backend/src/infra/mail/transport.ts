@@ -7,8 +7,6 @@ import { htmlOf, type Mail, textOf } from './layout';
 
 export interface Transport {
   send: (mail: Mail) => Promise<unknown>;
-  /** Throws unless the mail server accepts a connection and our sign-in. */
-  verify: () => Promise<unknown>;
   close: () => void;
 }
 
@@ -34,7 +32,6 @@ export function openTransport(settings: Settings, publicUrl: string): Transport 
     });
     return {
       send: (mail) => smtp.sendMail(messageOf(mail)),
-      verify: () => smtp.verify(),
       close: () => smtp.close(),
     };
   }
@@ -46,7 +43,6 @@ export function openTransport(settings: Settings, publicUrl: string): Transport 
       const { message } = await composer.sendMail(messageOf(mail));
       await folder.put(`${Date.now()}-${randomUUID()}.eml`, message as Buffer);
     },
-    verify: async () => undefined,
     close: () => composer.close(),
   };
 }
