@@ -8,6 +8,7 @@ CREATE TABLE "companies" (
 --> statement-breakpoint
 CREATE TABLE "invitations" (
 	"code" text PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"role" text NOT NULL,
 	"company_id" uuid,

@@ -70,6 +70,8 @@ export const invitations = pgTable(
   'invitations',
   {
     code: text().primaryKey(),
+    /** Names the invitation in the console, which must never see the code. */
+    id: uuid().notNull().defaultRandom(),
     email: text().notNull(),
     role: text({ enum: ROLES }).notNull(),
     companyId: uuid().references(() => companies.id),

@@ -55,7 +55,7 @@ export async function nameAdmin(
     .insert(companyAdmins)
     .values({ companyId, email, invitedAt: services.clock.now() })
     .onConflictDoNothing();
-  await invite(tx, services, [{ email, role: 'admin', companyId, teamId: null }]);
+  await invite(tx, services, { role: 'admin', companyId }, [{ email }]);
   await recordAction(tx, services, account, `Invited ${email} as an admin`, companyId);
 }
 
@@ -90,7 +90,7 @@ export async function removeAdmin(
     if (admin.userId === account.id)
       throw new ApiError(409, 'own_account', 'Another admin has to remove you.');
     await tx.delete(companyAdmins).where(eq(companyAdmins.id, adminId));
-    await removeAccounts(tx, services, { companyId: id, role: 'admin', emails: [admin.email] });
+    await removeAccounts(tx, services, { companyId: id, role: 'admin' }, [admin.email]);
     await recordAction(tx, services, account, `Removed the admin ${admin.email}`, id);
   });
 }

@@ -7,7 +7,7 @@ import { endAccess } from '../accounts/closing';
 import { companies, users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';
-import { only } from '../infra/database/db';
+import { afterCommit, only } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { lockCompany, visibleId } from './access';
 import { nameAdmin } from './admins';
@@ -110,7 +110,10 @@ export async function updateCompany(
         `${status === 'active' ? 'Reactivated' : 'Suspended'} the company`,
     ];
     for (const action of actions) if (action) await recordAction(tx, services, account, action, id);
-    if (status === 'suspended') await endAccess(tx, services, id);
+    if (status === 'suspended') {
+      endAccess(tx, services, id);
+      afterCommit(tx, () => services.jobs.hasten('booking-suspensions'));
+    }
   });
   return getCompany(services, account, id);
 }

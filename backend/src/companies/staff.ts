@@ -1,4 +1,4 @@
-import { and, desc, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
 import type * as z from 'zod';
 import { ApiError } from '@respite/core/api/error';
 import {
@@ -26,12 +26,7 @@ export async function listStaff({ db, clock }: Services): Promise<StaffMember[]>
   const invited = await db
     .select()
     .from(invitations)
-    .where(
-      and(
-        inArray(invitations.role, STAFF_ROLES),
-        inArray(invitations.status, ['pending', 'expired']),
-      ),
-    );
+    .where(and(inArray(invitations.role, STAFF_ROLES), eq(invitations.status, 'pending')));
   const byAddress = new Map<string, StaffMember>();
   for (const { id, email, role, expiresAt } of invited.toSorted(
     (a, b) => +a.expiresAt - +b.expiresAt,
@@ -51,7 +46,7 @@ export async function inviteStaff(
   { email, role }: z.output<typeof staffApi.invite.body>,
 ): Promise<void> {
   await services.db.transaction(async (tx) => {
-    await invite(tx, services, [{ email, role, companyId: null, teamId: null }]);
+    await invite(tx, services, { role, companyId: null }, [{ email }]);
     await recordAction(tx, services, account, `Invited ${email} as ${role}`);
   });
 }
@@ -63,7 +58,7 @@ export async function removeStaff(services: Services, account: Account, id: stri
   if (!person) throw notFound('That person');
   const { email, role } = person;
   await services.db.transaction(async (tx) => {
-    await removeAccounts(tx, services, { companyId: null, role, emails: [email] });
+    await removeAccounts(tx, services, { companyId: null, role }, [email]);
     await recordAction(tx, services, account, `Removed the ${role} ${email}`);
   });
 }

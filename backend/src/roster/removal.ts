@@ -36,7 +36,7 @@ export async function removePeople(
         .where(and(listedIn(companyId), inArray(roster.id, batch)))
         .returning({ email: roster.email });
       const emails = people.map(({ email }) => email);
-      await removeAccounts(tx, services, { companyId, role: 'member', emails });
+      await removeAccounts(tx, services, { companyId, role: 'member' }, emails);
       removed.push(...emails);
     }
     if (removed.length > 0) {

@@ -1,7 +1,6 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Person } from '@respite/core/roster/roster-api';
-import { restoreAccounts } from '../accounts/closing';
 import { invitations, users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import { companyOf, lockCompany } from '../companies/access';
@@ -57,9 +56,6 @@ async function saveBatch(
   if (changed.length === 0) return { added: 0, moved: 0 };
 
   const added = changed.filter((person) => person.added);
-  const returning = added.filter(({ isFirst }) => !isFirst);
-  if (returning.length > 0)
-    await restoreAccounts(tx, services, { companyId, role: 'member', emails: emailsOf(returning) });
   const mailIds = await inviteMembers(tx, services, companyId, added);
 
   const invitedAt = services.clock.now();

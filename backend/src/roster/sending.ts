@@ -36,11 +36,7 @@ export async function inviteMembers(
     .from(companyAdmins)
     .where(eq(companyAdmins.companyId, companyId));
   const members = people.filter(({ email }) => !admins.some((admin) => admin.email === email));
-  return invite(
-    tx,
-    services,
-    members.map(({ email, teamId }) => ({ email, teamId, companyId, role: 'member' })),
-  );
+  return invite(tx, services, { role: 'member', companyId }, members);
 }
 
 /** Resends are jobs, so that not even the time an answer takes shows who has joined. */

@@ -92,7 +92,7 @@ async function startEmployers() {
     companyId: null,
     teamId: null,
   } as const;
-  await services.db.transaction((tx) => invite(tx, services, [first]));
+  await services.db.transaction((tx) => invite(tx, services, first, [first]));
   const operator = await join(first.email);
   let opened = 0;
 
