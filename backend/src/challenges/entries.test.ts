@@ -1,10 +1,10 @@
 import { challengeApi } from '@respite/core/challenges/api';
 import { expect, it } from 'vitest';
-import { useServer } from '../test/use';
+import { serverForSuite } from '../test/suite';
 import { exportChallenges } from './export';
 import { companyWithChallenge, FEBRUARY } from './test/company';
 
-const server = await useServer();
+const server = await serverForSuite({ now: '2027-02-10T12:00Z' });
 
 it('sets values by date, so a day sent twice counts once', async () => {
   const acme = await companyWithChallenge(server);
@@ -51,7 +51,7 @@ it('takes entries only from a member who joined, and members only from a team', 
   const acme = await companyWithChallenge(server);
   const [ana] = await acme.team('Design', [null]);
   await expect(acme.send(ana, { '2027-02-09': 1 })).rejects.toMatchObject({ code: 'not_joined' });
-  const teamless = await server.account('member', { companyId: acme.companyId });
+  const teamless = await server.addAccount('member', { companyId: acme.companyId });
   await expect(acme.join(teamless)).rejects.toMatchObject({ code: 'no_team' });
   expect((await acme.view(teamless)).myTeam).toBeNull();
 });
@@ -59,14 +59,14 @@ it('takes entries only from a member who joined, and members only from a team', 
 it('ends at the member’s own midnight, and takes entries for 48 hours more', async () => {
   const acme = await companyWithChallenge(server);
   const [ana, ben] = await acme.team('Design', [0, null], 'America/Los_Angeles');
-  server.setTime(new Date('2027-03-01T07:59Z'));
+  server.clock.set('2027-03-01T07:59Z');
   expect((await acme.view(ana)).phase).toBe('active');
 
-  server.setTime(new Date('2027-03-03T07:59Z'));
+  server.clock.set('2027-03-03T07:59Z');
   await acme.send(ana, { '2027-02-28': 900 });
   await expect(acme.join(ben)).rejects.toMatchObject({ code: 'challenge_ended' });
 
-  server.setTime(new Date('2027-03-03T08:00Z'));
+  server.clock.set('2027-03-03T08:00Z');
   await expect(acme.send(ana, { '2027-02-28': 901 })).rejects.toMatchObject({
     code: 'challenge_ended',
   });

@@ -1,12 +1,12 @@
 import { challengeApi } from '@respite/core/challenges/api';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import type { Actor } from '../test/server';
-import { useServer } from '../test/use';
+import type { TestAccount } from '../test/people';
+import { serverForSuite } from '../test/suite';
 import { entries } from './tables';
 import { companyWithChallenge } from './test/company';
 
-const server = await useServer();
+const server = await serverForSuite({ now: '2027-02-10T12:00Z' });
 
 describe('the leaderboard', () => {
   it('divides by active members, hides small groups, and drops leavers', async () => {
@@ -14,7 +14,7 @@ describe('the leaderboard', () => {
     const [ana, ben] = await acme.team('Design', [9000, 1000, null]);
     const [cleo] = await acme.team('Sales', [600, 600, 600, 600, 600, null]);
     await acme.team('Empty', []);
-    const seenBy = async (member: Actor) =>
+    const seenBy = async (member: TestAccount) =>
       (await acme.view(member)).leaderboard.map(({ name, score }) => `${name} ${score}`);
 
     expect(await seenBy(ana)).toEqual(['Design 3333', 'Sales 500', 'Empty 0']);
@@ -47,20 +47,20 @@ describe('the admin’s total', () => {
   it('waits for five contributors, and for midnight UTC', async () => {
     const acme = await companyWithChallenge(server);
     const [ana] = await acme.team('Design', [0, 100, 100, 100, 100]);
-    server.setTime(new Date('2027-02-11T23:59Z'));
+    server.clock.set('2027-02-11T23:59Z');
     await acme.send(ana, { '2027-02-11': 50 });
     expect(await acme.total()).toBeNull();
-    server.setTime(new Date('2027-02-12T00:00Z'));
+    server.clock.set('2027-02-12T00:00Z');
     expect(await acme.total()).toBe(450);
   });
 
   it('is midnight’s, even when a past day is corrected before the admin looks', async () => {
     const acme = await companyWithChallenge(server);
     const [ana] = await acme.team('Design', [100, 100, 100, 100, 100]);
-    server.setTime(new Date('2027-02-11T09:00Z'));
+    server.clock.set('2027-02-11T09:00Z');
     await acme.send(ana, { '2027-02-09': 7000 });
     expect(await acme.total()).toBe(500);
-    server.setTime(new Date('2027-02-12T09:00Z'));
+    server.clock.set('2027-02-12T09:00Z');
     expect(await acme.total()).toBe(7400);
   });
 
@@ -68,11 +68,11 @@ describe('the admin’s total', () => {
     const acme = await companyWithChallenge(server);
     const [ana] = await acme.team('Design', [5000, 100, 100, 100, 100]);
     await acme.remove(ana);
-    server.setTime(new Date('2027-02-11T09:00Z'));
+    server.clock.set('2027-02-11T09:00Z');
     expect(await acme.total()).toBe(5400);
 
     await acme.purge(ana);
-    server.setTime(new Date('2027-02-12T09:00Z'));
+    server.clock.set('2027-02-12T09:00Z');
     expect(await acme.total()).toBe(5400);
     expect(await server.services.db.$count(entries, eq(entries.userId, ana.id))).toBe(0);
   });

@@ -1,7 +1,8 @@
 import { challengeApi, type NewChallenge } from '@respite/core/challenges/api';
 import { eq } from 'drizzle-orm';
-import { companies, teams, users } from '../../accounts/tables';
-import type { Actor, TestServer } from '../../test/server';
+import { users } from '../../accounts/tables';
+import type { TestAccount } from '../../test/people';
+import type { TestServer } from '../../test/server';
 import { challengesSubject } from '..';
 
 export const FEBRUARY: NewChallenge = {
@@ -14,19 +15,15 @@ export const FEBRUARY: NewChallenge = {
 
 /** A company of its own with one challenge, at noon UTC on 10 February. */
 export async function companyWithChallenge(server: TestServer) {
-  server.setTime(new Date('2027-02-10T12:00Z'));
+  server.clock.set('2027-02-10T12:00Z');
   const { db } = server.services;
-  const [company] = await db
-    .insert(companies)
-    .values({ name: 'Acme', seatLimit: 20_000 })
-    .returning();
-  const companyId = company!.id;
-  const admin = await server.account('admin', { companyId });
+  const { id: companyId } = await server.addCompany();
+  const admin = await server.addAccount('admin', { companyId });
   const { id } = await admin.call(challengeApi.create, { body: FEBRUARY });
   const params = { id };
 
-  const join = (member: Actor) => member.call(challengeApi.join, { params });
-  const send = (member: Actor, days: Record<string, number>) => {
+  const join = (member: TestAccount) => member.call(challengeApi.join, { params });
+  const send = (member: TestAccount, days: Record<string, number>) => {
     const entries = Object.entries(days).map(([date, value]) => ({ date, value }));
     return member.call(challengeApi.putEntries, { params, body: { source: 'healthkit', entries } });
   };
@@ -37,27 +34,27 @@ export async function companyWithChallenge(server: TestServer) {
     params,
     join,
     send,
-    view: (member: Actor) => member.call(challengeApi.get, { params }),
+    view: (member: TestAccount) => member.call(challengeApi.get, { params }),
     total: async () => (await admin.call(challengeApi.totals)).items[0]!.total,
 
     /** A member for each figure: what they walked on 9 February, or `null` if they did not join. */
     async team(name: string, steps: (number | null)[], timezone = 'UTC') {
-      const [team] = await db.insert(teams).values({ companyId, name }).returning();
-      const members: Actor[] = [];
+      const teamId = await server.addTeam(companyId, name);
+      const members: TestAccount[] = [];
       for (const value of steps) {
-        const member = await server.account('member', { companyId, teamId: team!.id, timezone });
+        const member = await server.addAccount('member', { companyId, teamId, timezone });
         members.push(member);
         if (value === null) continue;
         await join(member);
         await send(member, { '2027-02-09': value });
       }
-      return members as [Actor, Actor, ...Actor[]];
+      return members as [TestAccount, TestAccount, ...TestAccount[]];
     },
 
-    remove: (member: Actor) =>
-      db.update(users).set({ deletedAt: server.now() }).where(eq(users.id, member.id)),
+    remove: (member: TestAccount) =>
+      db.update(users).set({ deletedAt: server.clock.now() }).where(eq(users.id, member.id)),
 
-    purge: (member: Actor) =>
+    purge: (member: TestAccount) =>
       db.transaction(async (tx) => {
         await challengesSubject.purge!(tx, member.id, server.services);
         await tx.delete(users).where(eq(users.id, member.id));

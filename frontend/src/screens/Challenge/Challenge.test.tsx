@@ -2,7 +2,7 @@ import { challengeApi } from '@respite/core/challenges/api';
 import type { Metric } from '@respite/core/challenges/rules';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { addDays, lightFormat } from 'date-fns';
+import { addDays, endOfDay, lightFormat } from 'date-fns';
 import { Platform } from 'react-native';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
@@ -39,7 +39,12 @@ async function joinAndConnect(metric: Metric) {
   return () => api.call(challengeApi.get, { params: { id } });
 }
 
-beforeEach(() => healthData.reset());
+// The phone and the server each read the real clock, so no test begins just before midnight.
+beforeEach(async () => {
+  healthData.reset();
+  const leftOfToday = +endOfDay(new Date()) - Date.now();
+  if (leftOfToday < 180_000) await new Promise((done) => setTimeout(done, leftOfToday + 1000));
+});
 
 test('acceptance check 10: a walk updates today’s entry and raises the leaderboard', async () => {
   healthData.record('steps', day(-4), 9000);

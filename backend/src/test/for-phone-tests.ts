@@ -1,0 +1,37 @@
+// Jest's React Native environment cannot load the server, so it runs this file as a child process.
+// Beside the real server, a second port makes the people that a test starts with.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { meApi } from '@respite/core/accounts/me-api';
+import { TEST_PASSWORD } from './people';
+import { startTestServer } from './server';
+
+const server = await startTestServer();
+
+async function addMember(team: string | null) {
+  const { id: companyId } = await server.addCompany();
+  const teamId = team ? await server.addTeam(companyId, team) : null;
+  const member = await server.addAccount('member', { companyId, teamId });
+  const admin = await server.addAccount('admin', { companyId });
+  return { member: { ...member.tokens, user: await member.call(meApi.get) }, admin: admin.tokens };
+}
+
+const people = createServer((request, response) => {
+  const { pathname, searchParams } = new URL(request.url!, server.url);
+  const made =
+    pathname === '/invitation' ? server.addInvitation() : addMember(searchParams.get('team'));
+  made.then(
+    (result) => response.end(JSON.stringify(result)),
+    (error: unknown) => response.writeHead(500).end(String(error)),
+  );
+});
+await once(people.listen(0, '127.0.0.1'), 'listening');
+
+// The channel also closes when Jest is killed, so the server never outlives it.
+process.once('disconnect', () => void server.stop().finally(() => process.exit()));
+process.send!({
+  TEST_SERVER_URL: server.url,
+  TEST_PEOPLE_URL: `http://127.0.0.1:${(people.address() as AddressInfo).port}`,
+  TEST_PASSWORD,
+});
