@@ -1,7 +1,8 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
 import { chatApi } from '@respite/core/chat/chat-api';
 import fc from 'fast-check';
-import type { Actor, TestServer } from '../backend/src/test/server';
+import type { TestAccount } from '../backend/src/test/people';
+import type { TestServer } from '../backend/src/test/server';
 import { press } from './call-steps';
 
 export async function write(page: Page, text: string): Promise<void> {
@@ -31,15 +32,15 @@ async function cutAtRandom(page: Page, seed: number, oneIn: number) {
 
 interface Drill {
   server: TestServer;
-  device: (person: Actor) => Promise<Page>;
+  device: (person: TestAccount) => Promise<Page>;
   count: number;
   cutOneIn: number;
 }
 
 /** A member types through random disconnects and a restart, with her therapist reading along. */
 export async function sendThroughFaults({ server, device, count, cutOneIn }: Drill): Promise<void> {
-  const therapist = await server.account('therapist');
-  const member = await server.account('member');
+  const therapist = await server.addAccount('therapist');
+  const member = await server.addAccount('member');
   const params = (await member.call(chatApi.conversations)).items[0]!;
   const [hers, his] = [await device(member), await device(therapist)];
   const faults = [await cutAtRandom(hers, 1, cutOneIn), await cutAtRandom(his, 2, cutOneIn)];

@@ -3,17 +3,16 @@ import { callEvents } from '@respite/core/calls/signalling';
 import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents } from '@respite/core/chat/message';
 import { Redis } from 'ioredis';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { sideOf } from '../chat/test/thread';
-import { useServer } from '../test/use';
-import { useRedis } from '../test/redis';
+import { serverForSuite } from '../test/suite';
+import { redisForSuite } from '../test/redis';
 import { arrangeCall } from './test/appointment';
 import { takeSeat } from './test/seat';
 
-const REDIS_URL = await useRedis();
-const first = await useServer({ REDIS_URL });
-const second = await first.sibling();
-afterAll(() => second.stop());
+const REDIS_URL = await redisForSuite();
+const first = await serverForSuite({ now: '2027-03-01T08:00Z', settings: { REDIS_URL } });
+const second = await serverForSuite({ now: first.clock.now(), settings: first.settings });
 
 test('two people on different instances meet, signal in order, and are replaced', async () => {
   const { member, psychologist, params } = await arrangeCall(first);
@@ -31,8 +30,8 @@ test('two people on different instances meet, signal in order, and are replaced'
 });
 
 test('a message crosses instances once, and leaves nothing in Redis', async () => {
-  const therapist = await first.account('therapist');
-  const member = await first.account('member');
+  const therapist = await first.addAccount('therapist');
+  const member = await first.addAccount('member');
   const { id } = (await member.call(chatApi.conversations)).items[0]!;
   const [hers, his] = [await sideOf(first, member, id), await sideOf(second, therapist, id)];
   const sent = [await hers.say('heliotrope'), await hers.say('second')];

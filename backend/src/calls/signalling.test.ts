@@ -5,10 +5,13 @@ import { expect, test } from 'vitest';
 import { openLine } from './test/line';
 import { arrangeCall } from './test/appointment';
 import { takeSeat } from './test/seat';
-import { useServer } from '../test/use';
+import { serverForSuite } from '../test/suite';
 
 const TURN_URL = 'turn:127.0.0.1:3478,turns:127.0.0.1:443?transport=tcp';
-const server = await useServer({ TURN_URL, TURN_SECRET: 'relay-secret' });
+const server = await serverForSuite({
+  now: '2027-03-01T08:00Z',
+  settings: { TURN_URL, TURN_SECRET: 'relay-secret' },
+});
 
 const offer: Signal = { type: 'offer', link: 1, sdp: 'v=0' };
 
@@ -89,7 +92,7 @@ test('a newer device replaces the older, which can no longer hear, speak or come
 
 test('the room is open from 10 minutes before the start until 60 after it', async () => {
   const { member, psychologist, params, start } = await arrangeCall(server, { startsInMin: 20 });
-  const at = (ms: number) => server.setTime(new Date(+start + ms));
+  const at = (ms: number) => server.clock.set(new Date(+start + ms));
   const guess = { appointmentId: params.id, seatId: randomUUID() };
   const closed = { status: 403, code: 'room_closed' };
 

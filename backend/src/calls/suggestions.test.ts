@@ -3,17 +3,17 @@ import { callsApi } from '@respite/core/calls/calls-api';
 import { expect, test } from 'vitest';
 import { assets, experts, sessions } from '../catalog/tables';
 import { only } from '../infra/database/db';
-import { useServer } from '../test/use';
+import { serverForSuite } from '../test/suite';
 import { arrangeCall } from './test/appointment';
 
-const server = await useServer();
+const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
 
 async function addClass(published = true): Promise<{ sessionId: string }> {
   const { db } = server.services;
   const mediaKey = randomUUID();
   await db
     .insert(assets)
-    .values({ key: mediaKey, kind: 'audio', sizeBytes: 1, createdAt: server.now() });
+    .values({ key: mediaKey, kind: 'audio', sizeBytes: 1, createdAt: server.clock.now() });
   const expert = only(
     await db.insert(experts).values({ displayName: 'Sample', bio: '' }).returning(),
   );

@@ -1,25 +1,25 @@
 import { chatApi } from '@respite/core/chat/chat-api';
 import { addMinutes } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
-import { useServer } from '../test/use';
+import { serverForSuite } from '../test/suite';
 import { closeAccount, closeAll } from '../test/lifecycle';
 import { openThread, sideOf } from './test/thread';
 
-const server = await useServer();
+const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
 beforeEach(() => closeAll(server, 'therapist'));
 
 test('without a therapist a member has no thread, and the badge assigns nobody', async () => {
-  const member = await server.account('member');
+  const member = await server.addAccount('member');
   expect(await member.call(chatApi.conversations)).toEqual({ items: [] });
-  const therapist = await server.account('therapist');
+  const therapist = await server.addAccount('therapist');
   expect(await member.call(chatApi.unread)).toEqual({ count: 0 });
   expect(await therapist.call(chatApi.conversations)).toEqual({ items: [] });
 });
 
 test('each member gets one thread, with the lightest caseload', async () => {
-  const therapists = [await server.account('therapist'), await server.account('therapist')];
+  const therapists = [await server.addAccount('therapist'), await server.addAccount('therapist')];
   for (let count = 0; count < 4; count++) {
-    const member = await server.account('member');
+    const member = await server.addAccount('member');
     const lists = await Promise.all([1, 2, 3].map(() => member.call(chatApi.conversations)));
     expect(new Set(lists.flatMap(({ items }) => items.map(({ id }) => id))).size).toBe(1);
   }
@@ -29,7 +29,7 @@ test('each member gets one thread, with the lightest caseload', async () => {
 });
 
 test('the inbox puts the longest unanswered first and closed threads last', async () => {
-  const therapist = await server.account('therapist');
+  const therapist = await server.addAccount('therapist');
   const open = () => openThread(server, therapist);
   const [closed, answered, recent, longest] = [
     await open(),
@@ -38,7 +38,7 @@ test('the inbox puts the longest unanswered first and closed threads last', asyn
     await open(),
   ];
   for (const { member } of [closed, answered, longest, recent, longest]) {
-    server.setTime(addMinutes(server.now(), 1));
+    server.clock.set(addMinutes(server.clock.now(), 1));
     await member.say('Hello');
   }
   const reply = await answered.therapist.say('Hello to you');
@@ -67,8 +67,11 @@ test('the inbox puts the longest unanswered first and closed threads last', asyn
 });
 
 test('reply hours reach the member as instants, across a change of clocks', async () => {
-  server.setTime(new Date('2027-03-10T00:00:00Z'));
-  const { member, therapist, params } = await openThread(server, await server.account('therapist'));
+  server.clock.set(new Date('2027-03-10T00:00:00Z'));
+  const { member, therapist, params } = await openThread(
+    server,
+    await server.addAccount('therapist'),
+  );
   const body = { timezone: 'America/New_York', weekdays: [5, 1], from: '09:00', to: '12:30' };
   await therapist.call(chatApi.setReplyHours, { body });
   for (const fault of [{ to: '09:00' }, { weekdays: [] }, { timezone: 'Mars/Olympus' }]) {
@@ -83,10 +86,14 @@ test('reply hours reach the member as instants, across a change of clocks', asyn
 });
 
 test('a leaver’s member gets a new thread, and alone keeps the old one to read', async () => {
-  const { member, therapist, params } = await openThread(server, await server.account('therapist'));
+  const { member, therapist, params } = await openThread(
+    server,
+    await server.addAccount('therapist'),
+  );
   const reply = await therapist.speak();
-  const successor = await server.account('therapist');
-  await closeAccount(server, therapist, { purge: true });
+  const successor = await server.addAccount('therapist');
+  await closeAccount(therapist);
+  await server.runJobs();
 
   await expect(member.say('Are you there?')).rejects.toMatchObject({
     status: 409,

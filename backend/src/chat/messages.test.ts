@@ -2,12 +2,12 @@ import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents } from '@respite/core/chat/message';
 import { expect, test } from 'vitest';
 import { tinyMp4 } from '../catalog/test/media';
-import { useServer } from '../test/use';
+import { serverForSuite } from '../test/suite';
 import { openThread, sideOf } from './test/thread';
 import { wavOf } from './test/wav';
 
-const server = await useServer();
-const onlyTherapist = await server.account('therapist');
+const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
+const onlyTherapist = await server.addAccount('therapist');
 const open = () => openThread(server, onlyTherapist);
 
 const mp4Of = async (durationSec: number, mediaType: 'audio' | 'video' = 'audio') =>

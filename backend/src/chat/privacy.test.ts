@@ -1,28 +1,29 @@
+import { meApi } from '@respite/core/accounts/me-api';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { callsApi } from '@respite/core/calls/calls-api';
 import { callEvents } from '@respite/core/calls/signalling';
 import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents } from '@respite/core/chat/message';
 import { addHours } from 'date-fns';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { arrangeCall } from '../calls/test/appointment';
 import { takeSeat } from '../calls/test/seat';
-import { closeAccount, mailsTo, restartCare, seal } from '../test/lifecycle';
-import { useServer } from '../test/use';
+import { closeAccount, seal } from '../test/lifecycle';
+import { serverForSuite } from '../test/suite';
 import { sweepClips } from './clips';
 import { exportChats } from './departures';
 import { rawRows, storedClips } from './test/stored';
 import { openThread, sideOf } from './test/thread';
 import { wavOf } from './test/wav';
 
-const server = await useServer({ LOG_LEVEL: 'debug' });
-const onlyTherapist = await server.account('therapist');
+const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
+const onlyTherapist = await server.addAccount('therapist');
 
 const MARKER = 'heliotrope-4417';
 
 test('what is said is in no row, file, log or mail, and a run of replies sends one private mail', async () => {
   const privateEmail = 'home@private.test';
-  const account = await server.account('member', { privateEmail });
+  const account = await server.addAccount('member', { privateEmail });
   const { member, therapist, params } = await openThread(server, onlyTherapist, account);
   await member.say(MARKER);
   await member.speak(MARKER);
@@ -31,16 +32,17 @@ test('what is said is in no row, file, log or mail, and a run of replies sends o
   const last = await therapist.say(MARKER);
   await member.call(chatApi.markRead, { params, body: last });
   await therapist.say(MARKER);
-  await vi.waitFor(() => expect(mailsTo(server, privateEmail)).toHaveLength(2), 20_000);
-  expect(mailsTo(server, member.email)).toEqual([]);
+  const mails = await server.mailTo(privateEmail);
+  expect(mails).toHaveLength(2);
+  expect(await server.mailTo(member.email)).toEqual([]);
 
   const rows = await rawRows(server);
   expect(rows).toContain(last.clientId);
   const traces = [
     rows,
-    ...server.logs,
+    server.logs(),
     ...(await storedClips(server)),
-    ...mailsTo(server, privateEmail),
+    JSON.stringify(mails),
   ].join();
   expect(traces.includes(MARKER)).toBe(false);
   expect(traces.includes(Buffer.from(MARKER).toString('hex'))).toBe(false);
@@ -86,7 +88,7 @@ test('someone with only the work mailbox reads no chat or appointment through an
   await intruder.unread(chatEvents.new);
   expect(heard).toEqual([]);
 
-  await restartCare(server, intruder);
+  await intruder.call(meApi.restartCare);
   await expect(intruder.call(chatApi.messages, { params })).rejects.toMatchObject({ status: 404 });
   expect((await intruder.fetchClip(spoken)).status).toBe(404);
 });
@@ -99,9 +101,9 @@ test('a closed account leaves the inbox at once, and the purge takes both sidesâ
   await therapist.speak();
   await member.call(chatApi.upload, { file: await wavOf(1) });
 
-  await closeAccount(server, member);
+  await closeAccount(member);
   await expect(therapist.call(chatApi.messages, { params })).rejects.toMatchObject({ status: 404 });
-  await closeAccount(server, member, { purge: true });
+  await server.runJobs();
   expect((await storedClips(server)).length).toBe(others.length);
   expect(await rawRows(server)).not.toMatch(new RegExp(`${params.id}|${member.id}`));
 });
@@ -115,7 +117,7 @@ test('a clip that is never sent is removed after a day', async () => {
     [23, sent + 1],
     [2, sent],
   ] as const) {
-    server.setTime(addHours(server.now(), hours));
+    server.clock.set(addHours(server.clock.now(), hours));
     await sweepClips(server.services);
     expect((await storedClips(server)).length).toBe(count);
   }

@@ -5,9 +5,9 @@ import type { TestServer } from '../../test/server';
 
 /** Two new people with an appointment, too near to have been booked just now. */
 export async function arrangeCall(server: TestServer, { startsInMin = 0 } = {}) {
-  const member = await server.account('member');
-  const psychologist = await server.account('psychologist');
-  const createdAt = server.now();
+  const member = await server.addAccount('member');
+  const psychologist = await server.addAccount('psychologist', { firstName: 'Noor' });
+  const createdAt = server.clock.now();
   const row = {
     memberId: member.id,
     psychologistId: psychologist.id,

@@ -3,7 +3,8 @@ import { type Acknowledgement, SOCKET_PATH, type SocketEvent } from '@respite/co
 import { callEvents } from '@respite/core/calls/signalling';
 import { io, type Socket } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
-import type { Actor, TestServer } from '../../test/server';
+import type { TestAccount } from '../../test/people';
+import type { TestServer } from '../../test/server';
 
 type Payload<Event extends SocketEvent> = Wire<Event['payload']>;
 
@@ -17,11 +18,11 @@ export interface Line {
   unread: <Event extends SocketEvent>(event: Event) => Promise<Payload<Event>[]>;
 }
 
-export async function openLine({ url }: TestServer, { accessToken }: Actor): Promise<Line> {
+export async function openLine({ url }: TestServer, { accessToken }: TestAccount): Promise<Line> {
   const socket = io(url, {
     path: SOCKET_PATH,
     transports: ['websocket'],
-    auth: { token: accessToken },
+    auth: { token: await accessToken() },
     reconnection: false,
     forceNew: true,
   });

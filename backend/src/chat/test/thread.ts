@@ -3,11 +3,12 @@ import { pathOf } from '@respite/core/api/client';
 import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents, type Message } from '@respite/core/chat/message';
 import { openLine } from '../../calls/test/line';
-import type { Actor, TestServer } from '../../test/server';
+import type { TestAccount } from '../../test/people';
+import type { TestServer } from '../../test/server';
 import { wavOf } from './wav';
 
 /** One person's side of a thread, on a socket of their own. */
-export async function sideOf(server: TestServer, person: Actor, conversationId: string) {
+export async function sideOf(server: TestServer, person: TestAccount, conversationId: string) {
   const line = await openLine(server, person);
   const send = (content: object) =>
     line.ask(chatEvents.send, {
@@ -24,16 +25,16 @@ export async function sideOf(server: TestServer, person: Actor, conversationId: 
       const { audioKey } = await person.call(chatApi.upload, { file: await wavOf(2, content) });
       return send({ kind: 'voice', audioKey });
     },
-    fetchClip: ({ id }: Message) =>
+    fetchClip: async ({ id }: Message) =>
       fetch(server.url + pathOf(chatApi.audio, { id }), {
-        headers: { authorization: `Bearer ${person.accessToken}` },
+        headers: { authorization: `Bearer ${await person.accessToken()}` },
       }),
   };
 }
 
 /** A member opens the chat, on a server whose lightest caseload is `therapist`'s. */
-export async function openThread(server: TestServer, therapist: Actor, member?: Actor) {
-  member ??= await server.account('member');
+export async function openThread(server: TestServer, therapist: TestAccount, member?: TestAccount) {
+  member ??= await server.addAccount('member');
   const { id } = (await member.call(chatApi.conversations)).items[0]!;
   return {
     params: { id },
