@@ -140,31 +140,35 @@ async function pressByKeyboard(page: Page, control: Locator): Promise<void> {
   await page.keyboard.press('Enter');
 }
 
-test('from an upload, through the mail, to a playing class: by keyboard, in at most 10 presses', async ({
-  page,
-  server,
-}) => {
-  const employer = await employerOf(server);
-  const email = 'ana.uploaded@acme.test';
-  await signInToConsole(page, server, employer.admin);
-  await pressByKeyboard(page, page.getByRole('link', { name: 'Add people' }));
-  await chooseFile(
-    page,
-    'Choose a file',
-    'staff.csv',
-    `Name;Work e-mail;Team\nAna;${email};Design`,
-  );
-  await pressByKeyboard(page, button(page, 'Send invitations'));
+test.describe('with the starter library', () => {
+  test.use({ serverOptions: { starterLibrary: true } });
 
-  let presses = 0;
-  function press(control: Locator): Promise<void> {
-    presses += 1;
-    return pressByKeyboard(page, control);
-  }
-  await page.goto(await employer.mailedLink(email, 'invite'));
-  await giveDetails(page, email, press);
-  await finishJoining(page, press);
-  await press(button(page, /^Play /).first());
-  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.2);
-  expect(presses).toBeLessThanOrEqual(10);
+  test('from an upload, through the mail, to a playing class: by keyboard, in at most 10 presses', async ({
+    page,
+    server,
+  }) => {
+    const employer = await employerOf(server);
+    const email = 'ana.uploaded@acme.test';
+    await signInToConsole(page, server.url, employer.admin.email, PASSWORD);
+    await pressByKeyboard(page, page.getByRole('link', { name: 'Add people' }));
+    await chooseFile(
+      page,
+      'Choose a file',
+      'staff.csv',
+      `Name;Work e-mail;Team\nAna;${email};Design`,
+    );
+    await pressByKeyboard(page, button(page, 'Send invitations'));
+
+    let presses = 0;
+    function press(control: Locator): Promise<void> {
+      presses += 1;
+      return pressByKeyboard(page, control);
+    }
+    await page.goto(await employer.mailedLink(email, 'invite'));
+    await giveDetails(page, email, press);
+    await finishJoining(page, press);
+    await press(button(page, /^Play /).first());
+    await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.2);
+    expect(presses).toBeLessThanOrEqual(10);
+  });
 });
