@@ -1,6 +1,6 @@
 import { COMPANY_UNAVAILABLE } from '@respite/core/accounts/auth-api';
 import { meApi } from '@respite/core/accounts/me-api';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -13,14 +13,24 @@ import { api } from '../../services/api';
 import { store, useAppSelector } from '../../store';
 import { signedIn, signInOffered } from '../../store/account';
 
+async function regainAccess(signal?: AbortSignal): Promise<null> {
+  store.dispatch(signedIn(await api.call(meApi.get, { signal })));
+  return null;
+}
+
 /** For a suspended company, a removed account, and the roles that work in the console. */
 export default function NoAccess(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const standing = useAppSelector((state) => state.account.standing);
   const signOut = useSignOut('here');
-  const retry = useMutation({
-    mutationFn: () => api.call(meApi.get),
-    onSuccess: (user) => store.dispatch(signedIn(user)),
+  const retry = useMutation({ mutationFn: () => regainAccess() });
+  // A suspension is saved on the device, and may have ended or become a removal since.
+  useQuery({
+    queryKey: ['access'],
+    queryFn: ({ signal }) => regainAccess(signal),
+    enabled: standing === 'suspended',
+    staleTime: 0,
+    retry: false,
   });
   const leave = <Button variant="text" label={t('signOut.here.title')} onPress={signOut} />;
 
