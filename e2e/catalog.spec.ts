@@ -1,10 +1,9 @@
 import { addManySessions, addSession } from '../backend/src/catalog/test/catalog';
-import { expect, test } from './fixture';
+import { expect, signIn, test } from './fixture';
 
 test('from the yoga home, through a theme and a class, to a tick and a streak', async ({
   page,
   server,
-  signIn,
 }) => {
   const pose = { startSec: 0, title: 'Low lunge', easier: 'Use a chair.', pictureKey: null };
   const hips = { topic: 'Hips', durationSec: 4, notice: 'Synthetic voice.', chapters: [pose] };
@@ -17,7 +16,7 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
     areas: ['hips', 'wrists'],
   });
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  await signIn(page);
+  await signIn(page, server, await server.addAccount('member'));
 
   await button('See all').click();
   await button(/^Hips, For hips, 0 of 3 done/).click();
@@ -53,10 +52,9 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
 test('with 5,000 sessions, Explore mounts few rows and downloads the catalog once', async ({
   page,
   server,
-  signIn,
 }) => {
   await addManySessions(server.services, 5000);
-  await signIn(page);
+  await signIn(page, server, await server.addAccount('member'));
   await page.getByRole('tab', { name: 'Explore' }).click();
   const rows = page.getByRole('button', { name: /\d min/ });
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { addSession } from '../backend/src/catalog/test/catalog';
 import { completions } from '../backend/src/practice/tables';
-import { expect, test } from './fixture';
+import { expect, signIn, test } from './fixture';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -25,13 +25,12 @@ async function expectStreakOfOne(page: Page): Promise<void> {
 test('acceptance check 4: nine minutes of ten complete a session, mark today and start a streak', async ({
   page,
   server,
-  signIn,
 }) => {
   test.setTimeout(120_000);
   const { id } = await addSession(server.services, { durationSec: 600 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signIn(page);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await playFast(page);
 
@@ -52,7 +51,6 @@ test('acceptance check 5: a download played in airplane mode syncs once', async 
   page,
   context,
   server,
-  signIn,
 }) => {
   test.setTimeout(60_000);
   const captions = [{ startSec: 0, endSec: 60, text: 'Breathe out.' }];
@@ -60,7 +58,7 @@ test('acceptance check 5: a download played in airplane mode syncs once', async 
   const other = await addSession(server.services, { title: 'Streamed', durationSec: 60 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signIn(page);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, /^Download/).click();
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
@@ -89,7 +87,6 @@ test('acceptance check 5: a download played in airplane mode syncs once', async 
 test('a class keeps its place in the mini player, and skipping to the end earns nothing', async ({
   page,
   server,
-  signIn,
 }) => {
   const chapters = Object.entries({ Cat: 0, Cow: 300, Rest: 598 }).map(([title, startSec]) => ({
     title,
@@ -98,7 +95,7 @@ test('a class keeps its place in the mini player, and skipping to the end earns 
     pictureKey: null,
   }));
   const { id } = await addSession(server.services, { title: 'Flow', chapters });
-  await signIn(page);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, 'Play').click();
   await expect.poll(() => positionOf(page)).toBeGreaterThan(0);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { catalogApi } from '@respite/core/catalog/catalog-api';
-import { afterAll, describe, expect, test } from 'vitest';
-import { startTestServer } from '../test/server';
+import { describe, expect, test } from 'vitest';
+import { serverForSuite } from '../test/suite';
 import {
   removeExpert,
   removeSession,
@@ -15,10 +15,9 @@ import { eraseMarks } from './marks';
 import { addManySessions, addProgram, addSession, draftOf } from './test/catalog';
 import { TINY_PNG } from './test/media';
 
-const server = await startTestServer();
+const server = await serverForSuite({ now: '2027-02-01T12:00:00Z' });
 const { services } = server;
-afterAll(server.stop);
-const ana = await server.member();
+const ana = await server.addAccount('member');
 
 const add = (changes?: Parameters<typeof addSession>[1]) =>
   addSession(services, { durationSec: 20, ...changes });
@@ -75,7 +74,7 @@ describe('members', () => {
 
   test('keep favourites of their own, newest first', async () => {
     const [first, second] = [await add(), await add()];
-    const [bo, cy] = [await server.member(), await server.member()];
+    const [bo, cy] = [await server.addAccount('member'), await server.addAccount('member')];
     for (const session of [first, second, second]) {
       server.clock.set(new Date(+services.clock.now() + 1000));
       await bo.call(catalogApi.setFavourite, { ...at(session), body: { favourite: true } });

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../test/server';
+import { expect, test } from 'vitest';
+import { serverForSuite } from '../test/suite';
 import { saveSession } from './editing';
 import { takeInMedia, takeInPicture } from './intake';
 import { assets } from './tables';
@@ -9,9 +9,8 @@ import { addSession } from './test/catalog';
 import { TINY_PNG, tinyMp4 } from './test/media';
 import { removeUnusedAssets } from './unused-assets';
 
-const server = await startTestServer();
+const server = await serverForSuite();
 const { services } = server;
-afterAll(server.stop);
 
 async function holdings() {
   const entries = await readdir(services.settings.DATA_DIR, { recursive: true });

@@ -3,17 +3,16 @@ import { join } from 'node:path';
 import { sessionDraft } from '@respite/core/catalog/drafts';
 import type { StarterLibrary } from '@respite/core/catalog/starter-library';
 import { sampleSession } from '@respite/core/catalog/test/sample';
-import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../test/server';
+import { expect, test } from 'vitest';
+import { serverForSuite } from '../test/suite';
 import { removeSession, saveSession, saveTheme, setStarterPublished } from './editing';
 import { publishedCatalog } from './published';
 import { readCatalog } from './reading';
 import { loadStarterLibrary } from './starter';
 import { TINY_PNG, tinyMp4 } from './test/media';
 
-const server = await startTestServer();
+const server = await serverForSuite();
 const { services } = server;
-afterAll(server.stop);
 
 const folder = join(services.settings.DATA_DIR, 'release');
 await mkdir(join(folder, 'all'), { recursive: true });

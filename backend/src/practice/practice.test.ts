@@ -1,34 +1,27 @@
 import { meApi } from '@respite/core/accounts/me-api';
 import { type NewCompletion, practiceApi } from '@respite/core/practice/api';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { sessions } from '../catalog/tables';
 import { addSession } from '../catalog/test/catalog';
-import { startTestServer } from '../test/server';
+import type { TestAccount } from '../test/people';
+import { serverForSuite } from '../test/suite';
 
-let server: Awaited<ReturnType<typeof startTestServer>>;
-let member: Awaited<ReturnType<typeof newMember>>;
+const server = await serverForSuite({ now: '2027-02-01T12:00:00Z' });
+let member: TestAccount;
 let sessionId: string;
 
-const newMember = () => server.member();
+const newMember = () => server.addAccount('member');
 const travelTo = (time: string) => server.clock.set(new Date(time));
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
   travelTo('2027-11-01T12:00:00Z');
   member = await newMember();
   sessionId = (await addSession(server.services, { title: 'Ease your back' })).id;
 });
 
-const statusOf = (body: NewCompletion) =>
-  member.withAccess(async (token) => {
-    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
-    const request = { method: 'POST', headers, body: JSON.stringify(body) };
-    return (await fetch(`${server.url}/api/completions`, request)).status;
-  });
+const statusOf = async (body: NewCompletion) =>
+  (await server.request('POST', '/completions', { as: member, body })).status;
 
 const complete = (completedAt: string, timezone = 'UTC', changes: Partial<NewCompletion> = {}) =>
   member.call(practiceApi.complete, {
