@@ -1,5 +1,6 @@
 import { addManySessions, addSession } from '../backend/src/catalog/test/catalog';
-import { expect, signIn, test } from './fixture';
+import { expect, test } from './fixture';
+import { signInSavedMember } from './saved-member';
 
 test('from the yoga home, through a theme and a class, to a tick and a streak', async ({
   page,
@@ -16,7 +17,7 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
     areas: ['hips', 'wrists'],
   });
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  await signIn(page, server, await server.addAccount('member'));
+  await signInSavedMember(page, server);
 
   await button('See all').click();
   await button(/^Hips, For hips, 0 of 3 done/).click();
@@ -54,7 +55,7 @@ test('with 5,000 sessions, Explore mounts few rows and downloads the catalog onc
   server,
 }) => {
   await addManySessions(server.services, 5000);
-  await signIn(page, server, await server.addAccount('member'));
+  await signInSavedMember(page, server);
   await page.getByRole('tab', { name: 'Explore' }).click();
   const rows = page.getByRole('button', { name: /\d min/ });
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { addSession } from '../backend/src/catalog/test/catalog';
 import { completions } from '../backend/src/practice/tables';
-import { expect, signIn, test } from './fixture';
+import { expect, test } from './fixture';
+import { signInSavedMember } from './saved-member';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -26,11 +27,10 @@ test('acceptance check 4: nine minutes of ten complete a session, mark today and
   page,
   server,
 }) => {
-  test.setTimeout(120_000);
   const { id } = await addSession(server.services, { durationSec: 600 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signIn(page, server, await server.addAccount('member'));
+  await signInSavedMember(page, server);
   await page.goto(`${server.url}/sessions/${id}`);
   await playFast(page);
 
@@ -52,13 +52,12 @@ test('acceptance check 5: a download played in airplane mode syncs once', async 
   context,
   server,
 }) => {
-  test.setTimeout(60_000);
   const captions = [{ startSec: 0, endSec: 60, text: 'Breathe out.' }];
   const { id } = await addSession(server.services, { title: 'Saved', durationSec: 60, captions });
   const other = await addSession(server.services, { title: 'Streamed', durationSec: 60 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signIn(page, server, await server.addAccount('member'));
+  await signInSavedMember(page, server);
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, /^Download/).click();
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
@@ -95,7 +94,7 @@ test('a class keeps its place in the mini player, and skipping to the end earns 
     pictureKey: null,
   }));
   const { id } = await addSession(server.services, { title: 'Flow', chapters });
-  await signIn(page, server, await server.addAccount('member'));
+  await signInSavedMember(page, server);
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, 'Play').click();
   await expect.poll(() => positionOf(page)).toBeGreaterThan(0);
