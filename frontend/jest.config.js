@@ -30,4 +30,6 @@ module.exports = {
   globalSetup: '<rootDir>/src/test/startServer.js',
   globalTeardown: '<rootDir>/src/test/stopServer.js',
   testTimeout: 240_000,
+  // The app's timers and connections are made to last, and would keep a one-process run alive.
+  forceExit: true,
 };
