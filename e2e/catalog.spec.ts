@@ -1,6 +1,5 @@
 import { addManySessions, addSession } from '../backend/src/catalog/test/catalog';
-import { expect, test } from './fixture';
-import { signInSavedMember } from './saved-member';
+import { expect, signIn, test } from './fixture';
 
 test('from the yoga home, through a theme and a class, to a tick and a streak', async ({
   page,
@@ -17,7 +16,7 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
     areas: ['hips', 'wrists'],
   });
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
-  await signInSavedMember(page, server);
+  await signIn(page, server, await server.addAccount('member'));
 
   await button('See all').click();
   await button(/^Hips, For hips, 0 of 3 done/).click();
@@ -55,7 +54,7 @@ test('with 5,000 sessions, Explore mounts few rows and downloads the catalog onc
   server,
 }) => {
   await addManySessions(server.services, 5000);
-  await signInSavedMember(page, server);
+  await signIn(page, server, await server.addAccount('member'));
   await page.getByRole('tab', { name: 'Explore' }).click();
   const rows = page.getByRole('button', { name: /\d min/ });
 

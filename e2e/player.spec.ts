@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 import { addSession } from '../backend/src/catalog/test/catalog';
 import { completions } from '../backend/src/practice/tables';
-import { expect, test } from './fixture';
-import { signInSavedMember } from './saved-member';
+import { expect, signIn, test } from './fixture';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -30,7 +29,7 @@ test('acceptance check 4: nine minutes of ten complete a session, mark today and
   const { id } = await addSession(server.services, { durationSec: 600 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signInSavedMember(page, server);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await playFast(page);
 
@@ -57,7 +56,7 @@ test('acceptance check 5: a download played in airplane mode syncs once', async 
   const other = await addSession(server.services, { title: 'Streamed', durationSec: 60 });
   const stored = () =>
     server.services.db.select().from(completions).where(eq(completions.sessionId, id));
-  await signInSavedMember(page, server);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, /^Download/).click();
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
@@ -94,7 +93,7 @@ test('a class keeps its place in the mini player, and skipping to the end earns 
     pictureKey: null,
   }));
   const { id } = await addSession(server.services, { title: 'Flow', chapters });
-  await signInSavedMember(page, server);
+  await signIn(page, server, await server.addAccount('member'));
   await page.goto(`${server.url}/sessions/${id}`);
   await button(page, 'Play').click();
   await expect.poll(() => positionOf(page)).toBeGreaterThan(0);

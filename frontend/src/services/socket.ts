@@ -20,15 +20,17 @@ export const socket = io(serverUrl, {
 
 function handshake(token: string): Promise<void> {
   return new Promise((resolve, reject) => {
+    // A connection lost before the server's answer raises neither of the other two events.
+    const dropped = () => settle(new Error('The connection was lost.'));
     function settle(error?: Error & { data?: Refusal }) {
-      socket.off('connect', settle).off('connect_error', settle);
+      socket.off('connect', settle).off('connect_error', settle).off('disconnect', dropped);
       if (!error) return resolve();
       socket.disconnect();
       const { data } = error;
       reject(data ? new ApiError(data.status, data.code, data.message) : error);
     }
     socket.auth = { token };
-    socket.on('connect', settle).on('connect_error', settle).connect();
+    socket.on('connect', settle).on('connect_error', settle).on('disconnect', dropped).connect();
   });
 }
 
@@ -41,6 +43,7 @@ export function keepConnected(): () => void {
 
   function retryLater() {
     if (stopped) return;
+    clearTimeout(timer);
     const wait = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
     timer = setTimeout(connect, wait * (0.5 + Math.random() / 2));
   }
