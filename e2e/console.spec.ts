@@ -14,7 +14,8 @@ test('an admin imports an export, keeps the roster, and removes leavers', async 
   page,
   server,
 }) => {
-  await signInToConsole(page, server, await server.admin({ seatLimit: 2 }));
+  const company = await server.addCompany({ seatLimit: 2 });
+  await signInToConsole(page, server, await server.addAccount('admin', { companyId: company.id }));
   const roster = page.getByRole('table', { name: 'Roster' });
   await page.getByRole('link', { name: 'Add people' }).click();
 
@@ -63,7 +64,7 @@ test('an operator creates, suspends and reactivates a company, and invites staff
   page,
   server,
 }) => {
-  await signInToConsole(page, server, await server.staff('operator'));
+  await signInToConsole(page, server, await server.addAccount('operator'));
   const dialog = page.getByRole('dialog');
   await button(page, 'New company').click();
   await dialog.getByLabel('Name').fill('<b>Harbour</b> & Co');

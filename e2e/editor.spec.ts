@@ -3,7 +3,7 @@ import { button, chooseAction, chooseFile, signInToConsole } from './console';
 import { expect, expectAccessible, test } from './fixture';
 
 test('an editor publishes a class in a new theme and program', async ({ page, server }) => {
-  await signInToConsole(page, server, await server.staff('editor'));
+  await signInToConsole(page, server, await server.addAccount('editor'));
   const dialog = page.getByRole('dialog');
   const open = (name: string) => page.getByRole('navigation').getByRole('link', { name }).click();
   const save = async () => {

@@ -1,5 +1,3 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join as pathTo } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, vi } from 'vitest';
 import { authApi, type SignedIn } from '@respite/core/accounts/auth-api';
@@ -9,7 +7,7 @@ import { companyApi } from '@respite/core/companies/company-api';
 import { rosterApi } from '@respite/core/roster/roster-api';
 import { invite } from '../../accounts/invite';
 import { rowsOf } from '../../infra/database/db';
-import { mailFolderOf } from '../../infra/mail/transport';
+import { startResending } from '../../roster/sending';
 import { startTestServer } from '../../test/server';
 
 export const DAY = 24 * 60 * 60 * 1000;
@@ -47,6 +45,7 @@ export interface Caller extends Client {
 async function startEmployers() {
   const server = await startTestServer();
   const { url, services, clock } = server;
+  await startResending(services);
   const anyone = createClient({
     serverUrl: url,
     loadTokens: async () => null,
@@ -64,17 +63,13 @@ async function startEmployers() {
   }
 
   async function codesSentTo(email: string): Promise<string[]> {
-    const unfinished = sql`select 1 from pgboss.job where name in ('mail', 'roster-resend') and state < 'completed'`;
+    const unfinished = sql`select 1 from pgboss.job where name = 'roster-resend' and state < 'completed'`;
     await vi.waitUntil(async () => (await rowsOf(services.db, unfinished)).length === 0, {
       timeout: 20_000,
       interval: 20,
     });
-    const folder = mailFolderOf(services.settings);
-    const names = (await readdir(folder)).sort();
-    const mails = await Promise.all(names.map((name) => readFile(pathTo(folder, name), 'utf8')));
-    return mails
-      .filter((mail) => mail.includes(`To: ${email}`))
-      .flatMap((mail) => /Code: ([\w -]+)/.exec(mail)?.[1] ?? []);
+    const mails = (await server.mailTo(email)).toReversed();
+    return mails.flatMap(({ text }) => /\/invite\/(\w+)/.exec(text)?.[1] ?? []);
   }
 
   async function join(email: string): Promise<Caller> {
@@ -86,13 +81,10 @@ async function startEmployers() {
     );
   }
 
-  const first = {
-    email: 'operator@staff.test',
-    role: 'operator',
-    companyId: null,
-    teamId: null,
-  } as const;
-  await services.db.transaction((tx) => invite(tx, services, first, [first]));
+  const first = { email: 'operator@staff.test' };
+  await services.db.transaction((tx) =>
+    invite(tx, services, { role: 'operator', companyId: null }, [first]),
+  );
   const operator = await join(first.email);
   let opened = 0;
 
@@ -121,7 +113,7 @@ async function startEmployers() {
     ...{ url, services, operator, codesSentTo, join, openCompany },
     signIn: (email: string) => anyone.call(authApi.login, { body: { email, password: PASSWORD } }),
     now: () => clock.now(),
-    advance: (ms: number) => clock.set(new Date(+clock.now() + ms)),
+    advance: (ms: number) => clock.advance(ms),
     stop: () => server.stop(),
   };
 }
