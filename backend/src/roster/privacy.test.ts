@@ -6,7 +6,8 @@ import { addSession } from '../catalog/test/catalog';
 import { bytesOf, type Employer, PASSWORD, useEmployers } from '../companies/test/employers';
 import { idsIn, operationsOf, requestFor } from '../test/openapi';
 
-const world = useEmployers();
+// The clock stands still, so that two transcripts can be compared with their times.
+const world = useEmployers({ now: '2027-02-03T12:00Z' });
 
 /** Every GET open to admins, with every id that any of them gives, and a preview of an import. */
 async function everythingSeenBy({ admin, at }: Employer): Promise<Record<string, unknown>> {

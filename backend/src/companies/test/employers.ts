@@ -8,7 +8,7 @@ import { rosterApi } from '@respite/core/roster/roster-api';
 import { invite } from '../../accounts/invite';
 import { rowsOf } from '../../infra/database/db';
 import { startResending } from '../../roster/sending';
-import { startTestServer } from '../../test/server';
+import { startTestServer, type TestOptions } from '../../test/server';
 
 export const DAY = 24 * 60 * 60 * 1000;
 export const PASSWORD = 'a long test password';
@@ -42,8 +42,8 @@ export interface Caller extends Client {
 }
 
 /** Companies and people made as in real use: through the routes, and the codes in their mail. */
-async function startEmployers() {
-  const server = await startTestServer();
+async function startEmployers(options?: TestOptions) {
+  const server = await startTestServer(options);
   const { url, services, clock } = server;
   await startResending(services);
   const anyone = createClient({
@@ -121,9 +121,9 @@ async function startEmployers() {
 type Employers = Awaited<ReturnType<typeof startEmployers>>;
 export type Employer = Awaited<ReturnType<Employers['openCompany']>>;
 
-export function useEmployers(): Employers {
+export function useEmployers(options?: TestOptions): Employers {
   const employers = {} as Employers;
-  beforeAll(async () => void Object.assign(employers, await startEmployers()));
+  beforeAll(async () => void Object.assign(employers, await startEmployers(options)));
   afterAll(() => employers.stop());
   return employers;
 }
