@@ -10,6 +10,9 @@ import { type Caller, DAY, send, useEmployers } from './test/employers';
 const world = useEmployers();
 const nameOf = ({ method, path }: Operation) => `${method} ${path}`;
 
+/** These read the caller's own records, and answer "none" instead of 404. */
+const OWN_RECORDS = ['GET /api/me/days/{date}/completions', 'GET /api/sessions/{id}/position'];
+
 let operations: Operation[];
 let ours: Record<Role, Caller>;
 let theirs: Caller[];
@@ -110,11 +113,15 @@ test('another company’s ids get the answer of an id that does not exist', asyn
   for (const operation of operations.filter(({ path }) => path.includes('{'))) {
     for (const role of ['admin', 'member', 'therapist', 'psychologist'] as const) {
       if (!operation['x-access'].includes(role)) continue;
+      const answers = new Set<string>();
       for (const id of [randomUUID(), ...foreign]) {
         const { path, body } = requestFor(operation, id, world.now());
-        const { status } = await ours[role].send(operation.method, path, body);
-        if (status !== 404) faults.push(`${nameOf(operation)} as ${role}: ${status}`);
+        const answer = await ours[role].send(operation.method, path, body);
+        if (OWN_RECORDS.includes(nameOf(operation))) answers.add(JSON.stringify(answer));
+        else if (answer.status !== 404)
+          faults.push(`${nameOf(operation)} as ${role}: ${answer.status}`);
       }
+      if (answers.size > 1) faults.push(`${nameOf(operation)} as ${role}: the answers differ`);
     }
   }
   expect([...new Set(faults)]).toEqual([]);
