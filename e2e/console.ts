@@ -2,10 +2,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 export async function signInToConsole(
   page: Page,
-  server: { url: string },
-  { email, password }: { email: string; password: string },
+  serverUrl: string,
+  email: string,
+  password: string,
 ): Promise<void> {
-  await page.goto(`${server.url}/console`);
+  await page.goto(`${serverUrl}/console`);
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.keyboard.press('Enter');
