@@ -208,15 +208,13 @@ test('a refused first mail is shown to the admin, and to the operator with its r
     .select()
     .from(roster)
     .where(eq(roster.email, firm.at('typo')));
-  await db
-    .insert(mails)
-    .values({
-      id: entry!.firstMailId!,
-      status: 'failed',
-      recipient: entry!.email,
-      error: '550 No such user',
-      createdAt: world.now(),
-    });
+  await db.insert(mails).values({
+    id: entry!.firstMailId!,
+    status: 'failed',
+    recipient: entry!.email,
+    error: '550 No such user',
+    createdAt: world.now(),
+  });
 
   const { items } = await firm.admin.call(rosterApi.list, { query: { mail: 'failed' } });
   expect(items).toMatchObject([{ email: firm.at('typo'), mailFailed: true }]);
