@@ -2,11 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 export async function signInToConsole(
   page: Page,
-  serverUrl: string,
-  email: string,
-  password: string,
+  server: { url: string },
+  { email, password }: { email: string; password: string },
 ): Promise<void> {
-  await page.goto(`${serverUrl}/console`);
+  await page.goto(`${server.url}/console`);
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.keyboard.press('Enter');

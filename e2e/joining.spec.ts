@@ -149,7 +149,7 @@ test.describe('with the starter library', () => {
   }) => {
     const employer = await employerOf(server);
     const email = 'ana.uploaded@acme.test';
-    await signInToConsole(page, server.url, employer.admin.email, PASSWORD);
+    await signInToConsole(page, server, employer.admin);
     await pressByKeyboard(page, page.getByRole('link', { name: 'Add people' }));
     await chooseFile(
       page,
