@@ -5,6 +5,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { AppState } from 'react-native';
 import { toast } from '../components/toast';
 import { watchNetwork } from '../device/network';
+import { store } from '../store';
 import { storage } from '../store/storage';
 import { messageOf } from './errors';
 
@@ -30,8 +31,19 @@ export const queryClient = new QueryClient({
 /** Spread into a query's options to keep its answer on the device until sign-out. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity };
 
+const saved = createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 250 });
+const owner = (): string => store.getState().account.user?.id ?? '';
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 250 }),
+  // A throttled write can land after sign-out's wipe, so what is saved names whose it is.
+  persister: {
+    persistClient: (client) => saved.persistClient({ ...client, buster: owner() }),
+    async restoreClient() {
+      const client = await saved.restoreClient();
+      return client?.buster === owner() ? { ...client, buster: '' } : undefined;
+    },
+    removeClient: saved.removeClient,
+  },
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) =>
