@@ -6,6 +6,7 @@ export default defineConfig({
   projects: [
     { name: 'quick', testIgnore: '*.long.spec.ts' },
     { name: 'long', testMatch: '*.long.spec.ts', timeout: 1_200_000 },
+    { name: 'screenshots', testDir: 'e2e/screens', timeout: 600_000 },
   ],
   timeout: 180_000,
   expect: { timeout: 20_000 },

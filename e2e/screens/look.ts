@@ -1,0 +1,86 @@
+import { basename } from 'node:path';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from '../fixture';
+
+export const LONG_NAME = 'Maria-Aleksandra Wolfeschlegelstein';
+const SCHEMES = ['light', 'dark'] as const;
+const WIDTHS = [320, 390, 1280];
+
+async function photograph(page: Page, name: string): Promise<void> {
+  const area = basename(test.info().file, '.spec.ts');
+  // A screen lays itself out again, and its theme fades in, after each change.
+  await page.waitForTimeout(350);
+  await page.screenshot({ path: `screenshots/${area}/${name}.png` });
+}
+
+/** Doubles every text, and nothing else, as a phone's largest text setting does. */
+async function withLargeText(page: Page, during: () => Promise<void>): Promise<void> {
+  const restore = await page.evaluateHandle(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
+      .map((text) => ({ text, was: text.style.cssText, ...sizeOf(text) }))
+      .filter(({ isIcon }) => !isIcon);
+    function sizeOf(text: HTMLElement) {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
+      return { fontSize, lineHeight, isIcon: /icons/i.test(fontFamily) };
+    }
+    for (const { text, fontSize, lineHeight } of texts) {
+      text.style.fontSize = `calc(2 * ${fontSize})`;
+      text.style.lineHeight = `calc(2 * ${lineHeight})`;
+    }
+    return () => texts.forEach(({ text, was }) => (text.style.cssText = was));
+  });
+  await during();
+  await restore.evaluate((undo) => undo());
+}
+
+/**
+ * Holds what the page shows now to WCAG 2.2 AA. `npm run screenshots` draws it instead, in both
+ * themes at three widths, and with large text.
+ */
+export async function look(page: Page, name: string): Promise<void> {
+  const size = page.viewportSize()!;
+  const drawing = test.info().project.name === 'screenshots';
+  for (const colorScheme of SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    if (!drawing) await test.step(`${name}, ${colorScheme}`, () => expectAccessible(page));
+    for (const width of drawing ? WIDTHS : []) {
+      await page.setViewportSize({ width, height: 844 });
+      await photograph(page, `${name}-${colorScheme}-${width}`);
+    }
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+  if (!drawing) return;
+  await page.setViewportSize({ width: 390, height: 844 });
+  await withLargeText(page, () => photograph(page, `${name}-large-390`));
+  await page.setViewportSize(size);
+}
+
+/**
+ * Looks at a screen while its requests (`api`, a glob) hang, once they have failed, and offline.
+ * `open` leads to the screen, which must have nothing cached. It ends loaded.
+ */
+export async function lookAtTrouble(
+  page: Page,
+  name: string,
+  api: string,
+  open: () => Promise<unknown>,
+): Promise<void> {
+  let fail = (): void => undefined;
+  const failing = new Promise<void>((resolve) => (fail = resolve));
+  await page.route(api, async (route) => {
+    await failing;
+    await route.abort();
+  });
+  await open();
+  await look(page, `${name}-loading`);
+  fail();
+  const retry = page.getByRole('button', { name: 'Try again' });
+  await expect(retry.first()).toBeVisible();
+  await look(page, `${name}-failed`);
+  await page.context().setOffline(true);
+  await retry.first().click();
+  await look(page, `${name}-offline`);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).or(retry)).toHaveCount(0);
+}
