@@ -1,45 +1,36 @@
-import { ApiError } from '@respite/core/api/error';
 import type { conversation } from '@respite/core/chat/chat-api';
-import { and, asc, count, desc, eq, gt, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
-import { type Db, only, prepared } from '../infra/database/db';
+import type { Db } from '../infra/database/db';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { replyWindowsOf } from './reply-hours';
-import { conversations, messages } from './tables';
+import { conversations } from './tables';
 import {
-  belongsTo,
+  forEitherSide,
+  isNamed,
   liveMember,
   members,
-  ownThread,
   type Participant,
-  type Reader,
-  readSeqOf,
+  type Side,
 } from './threads';
 
 type Shown = z.output<typeof conversation>;
 
 const PAGE_SIZE = 50;
 
-const unreadBy = (reader: Reader): SQL | undefined =>
-  and(
-    eq(messages.conversationId, conversations.id),
-    gt(messages.seq, conversations[readSeqOf(reader)]),
-    ne(messages.senderId, reader.id),
-  );
+const ORDER = {
+  memberId: [isNull(conversations.therapistId), desc(conversations.createdAt)],
+  therapistId: [
+    eq(conversations.status, 'closed'),
+    asc(conversations.waitingSince),
+    sql`${conversations.lastMessageAt} desc nulls last`,
+  ],
+};
 
-const MEMBER_ORDER = [isNull(conversations.therapistId), desc(conversations.createdAt)];
-const INBOX_ORDER = [
-  eq(conversations.status, 'closed'),
-  asc(conversations.waitingSince),
-  sql`${conversations.lastMessageAt} desc nulls last`,
-];
-
-/** Gives a member without a therapist the one with the fewest open threads, if there is any. */
+/** Gives a member the therapist with the fewest open threads, if there is any. */
 async function assignTherapist({ db, clock }: Services, memberId: string): Promise<void> {
-  const current = and(eq(conversations.memberId, memberId), isNotNull(conversations.therapistId));
-  if (await db.$count(conversations, current)) return;
   await db.transaction(async (tx) => {
     const open = and(eq(conversations.therapistId, users.id), eq(conversations.status, 'open'));
     const [therapist] = await tx
@@ -58,48 +49,39 @@ async function assignTherapist({ db, clock }: Services, memberId: string): Promi
   });
 }
 
-function shownTo(role: 'member' | 'therapist') {
-  const reader = { id: sql.placeholder('readerId'), role };
-  const forMember = role === 'member';
-  const wanted = sql`${conversations.id} = coalesce(${sql.placeholder('id')}, ${conversations.id})`;
-  return prepared((db) =>
-    db
-      .select({
-        row: conversations,
-        name: forMember ? users.firstName : members.firstName,
-        unread: db.$count(messages, unreadBy(reader)),
-      })
-      .from(conversations)
-      .innerJoin(members, liveMember)
-      .leftJoin(users, eq(users.id, conversations.therapistId))
-      .where(and(belongsTo(reader), wanted))
-      .orderBy(...(forMember ? MEMBER_ORDER : INBOX_ORDER), conversations.id)
-      .limit(PAGE_SIZE)
-      .offset(sql.placeholder('offset'))
-      .prepare(`conversations_of_${role}`),
-  );
+function selectShown(db: Db, where: SQL | undefined, own: Side) {
+  const { id, memberId, therapistId, status, waitingSince, lastMessageAt } = conversations;
+  return db
+    .select({
+      ...{ id, memberId, therapistId, status, waitingSince, lastMessageAt },
+      name: own.person === 'memberId' ? users.firstName : members.firstName,
+      unread: conversations[own.unread],
+    })
+    .from(conversations)
+    .innerJoin(members, liveMember)
+    .leftJoin(users, eq(users.id, therapistId))
+    .where(where);
 }
-const [shownToMember, shownToTherapist] = [shownTo('member'), shownTo('therapist')];
 
-/** One thread by its `id`, or with null a page of them. */
-async function findShown(
+const findOne = forEitherSide('conversation', (db, theirs, own) =>
+  selectShown(db, and(isNamed, theirs), own),
+);
+
+const findPage = forEitherSide('conversations', (db, theirs, own) =>
+  selectShown(db, theirs, own)
+    .orderBy(...ORDER[own.person], conversations.id)
+    .limit(PAGE_SIZE)
+    .offset(sql.placeholder('offset')),
+);
+
+async function present(
   services: Services,
-  reader: Participant,
-  id: string | null,
-  offset = 0,
-): Promise<Shown[]> {
-  const forMember = reader.role === 'member';
-  const statement = (forMember ? shownToMember : shownToTherapist)(services.db);
-  const rows = await statement.execute({ readerId: reader.id, id, offset });
-  return Promise.all(
-    rows.map(async ({ row, ...facts }) => ({
-      ...row,
-      ...facts,
-      chatThreadId: row.id,
-      replyWindows:
-        forMember && row.therapistId ? await replyWindowsOf(services, row.therapistId) : undefined,
-    })),
-  );
+  { role }: Participant,
+  row: Omit<Shown, 'chatThreadId'>,
+): Promise<Shown> {
+  const therapistId = role === 'member' && row.therapistId;
+  const replyWindows = therapistId ? await replyWindowsOf(services, therapistId) : undefined;
+  return { ...row, chatThreadId: row.id, replyWindows };
 }
 
 export async function listConversations(
@@ -107,9 +89,15 @@ export async function listConversations(
   reader: Participant,
   offset: number,
 ): Promise<{ items: Shown[]; nextCursor?: string }> {
-  if (reader.role === 'member') await assignTherapist(services, reader.id);
-  const items = await findShown(services, reader, null, offset);
-  return { items, nextCursor: items.length === PAGE_SIZE ? String(offset + PAGE_SIZE) : undefined };
+  let rows = await findPage(services.db, reader, { offset });
+  if (reader.role === 'member' && offset === 0 && !rows[0]?.therapistId) {
+    await assignTherapist(services, reader.id);
+    rows = await findPage(services.db, reader, { offset });
+  }
+  return {
+    items: await Promise.all(rows.map((row) => present(services, reader, row))),
+    nextCursor: rows.length === PAGE_SIZE ? String(offset + PAGE_SIZE) : undefined,
+  };
 }
 
 export async function showConversation(
@@ -117,54 +105,7 @@ export async function showConversation(
   reader: Participant,
   id: string,
 ): Promise<Shown> {
-  const [shown] = await findShown(services, reader, id);
-  if (!shown) throw notFound('That conversation');
-  return shown;
-}
-
-export async function countUnread(db: Db, reader: Participant): Promise<{ count: number }> {
-  const rows = await db
-    .select({ count: count() })
-    .from(conversations)
-    .innerJoin(members, liveMember)
-    .innerJoin(messages, unreadBy(reader))
-    .where(belongsTo(reader));
-  return only(rows);
-}
-
-export async function markRead(
-  db: Db,
-  reader: Participant,
-  id: string,
-  seq: number,
-): Promise<void> {
-  const { lastSeq } = await ownThread(db, reader, id);
-  const column = readSeqOf(reader);
-  await db
-    .update(conversations)
-    .set({ [column]: sql`greatest(${conversations[column]}, ${Math.min(seq, lastSeq)})` })
-    .where(eq(conversations.id, id));
-}
-
-export async function closeConversation(db: Db, therapist: Participant, id: string): Promise<void> {
-  await db.transaction(async (tx) => {
-    const { lastSeq, therapistReadSeq } = await ownThread(tx, therapist, id, { lock: true });
-    const unseen = and(
-      eq(messages.conversationId, id),
-      gt(messages.seq, therapistReadSeq),
-      ne(messages.senderId, therapist.id),
-    );
-    // A message that crosses with the closing must not sink to the bottom of the inbox unread.
-    if (await tx.$count(messages, unseen)) {
-      throw new ApiError(
-        409,
-        'unread_messages',
-        'Read the new messages before you close this thread.',
-      );
-    }
-    await tx
-      .update(conversations)
-      .set({ status: 'closed', waitingSince: null, therapistReadSeq: lastSeq })
-      .where(eq(conversations.id, id));
-  });
+  const [row] = await findOne(services.db, reader, { id });
+  if (!row) throw notFound('That conversation');
+  return present(services, reader, row);
 }

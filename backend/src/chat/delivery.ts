@@ -7,10 +7,8 @@ import type { Thread } from './threads';
 const RELAY = 'chat:deliver';
 
 /** The rooms of those of a thread's two people who may hear of it now. */
-export function listenersOf({ memberId, therapistId, member }: Thread): string[] {
-  return [member.careSealed ? null : memberId, therapistId]
-    .filter((id) => id !== null)
-    .map(rooms.user);
+export function listenersOf({ memberId, therapistId, careSealed }: Thread): string[] {
+  return [careSealed ? null : memberId, therapistId].filter((id) => id !== null).map(rooms.user);
 }
 
 function emitHere({ live }: Services, to: string[], payload: Message): void {

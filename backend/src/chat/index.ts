@@ -2,16 +2,11 @@ import { chatApi } from '@respite/core/chat/chat-api';
 import { sendBytes } from '../infra/http/send-bytes';
 import type { Subject } from '../infra/subject';
 import { readClip, storeClip, sweepClips } from './clips';
-import {
-  closeConversation,
-  countUnread,
-  listConversations,
-  markRead,
-  showConversation,
-} from './conversations';
+import { listConversations, showConversation } from './conversations';
 import { setUpDemo } from './demo';
 import { closeThreadsOf, eraseChats, exportChats } from './departures';
 import { listMessages } from './messages';
+import { closeConversation, countUnread, markRead } from './reading';
 import { replyHoursOf, saveReplyHours } from './reply-hours';
 import { serveChat } from './socket';
 

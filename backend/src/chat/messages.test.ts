@@ -28,6 +28,42 @@ test('a message whose acknowledgement was lost is stored once, and acknowledged 
   expect(await therapist.send(hello)).toMatchObject({ seq: 2, senderId: therapist.id });
 });
 
+test('repeats from several devices at once, of text or voice, make one message each', async () => {
+  const { member, therapist, params } = await open();
+  const devices = [
+    member,
+    await sideOf(server, member, params.id),
+    await sideOf(server, member, params.id),
+  ];
+  const { audioKey } = await member.call(chatApi.upload, { file: await wavOf(1) });
+  for (const [index, content] of [
+    { kind: 'text', body: 'Hello' },
+    { kind: 'voice', audioKey },
+  ].entries()) {
+    const message = { ...content, clientId: content.kind };
+    const acknowledged = await Promise.all(devices.map(({ send }) => send(message)));
+    const stored = await therapist.unread(chatEvents.new);
+    expect(stored).toMatchObject([{ ...message, seq: index + 1 }]);
+    expect(acknowledged).toEqual(devices.map(() => stored[0]));
+  }
+  expect(await therapist.call(chatApi.conversation, { params })).toMatchObject({ unread: 2 });
+});
+
+test('the unread count stays exact while messages are read and written at once', async () => {
+  const { member, therapist, params } = await open();
+  const read = (seq: number) => therapist.call(chatApi.markRead, { params, body: { seq } });
+  const unread = async () => (await therapist.call(chatApi.conversation, { params })).unread;
+  for (let seq = 1; seq <= 20; seq++)
+    await Promise.all([member.say('Hello'), read(seq), read(seq)]);
+  await therapist.say('Hello to you');
+  await member.say('Thanks');
+  await member.say('Bye');
+  await Promise.all([read(22), read(3)]);
+  expect(await unread()).toBe(1);
+  await read(99);
+  expect(await unread()).toBe(0);
+});
+
 test('two people writing at once keep their own order, in pages without gaps', async () => {
   const { member, therapist, params } = await open();
   const counts = Array.from({ length: 30 }, (_, index) => String(index));
@@ -54,7 +90,7 @@ test.each([
 ])('a bad message is refused, and the next goes through (%#)', async (content, message) => {
   const { member } = await open();
   await expect(member.send(content)).rejects.toMatchObject({ status: 400, message });
-  const longest = '<b>é😀'.padEnd(4000, '.');
+  const longest = '<b>é' + '😀'.repeat(3996);
   expect(await member.say(longest)).toMatchObject({ seq: 1, body: longest });
 });
 

@@ -5,6 +5,7 @@ import { callEvents } from '@respite/core/calls/signalling';
 import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents } from '@respite/core/chat/message';
 import { addHours } from 'date-fns';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { arrangeCall } from '../calls/test/appointment';
 import { takeSeat } from '../calls/test/seat';
@@ -12,11 +13,16 @@ import { closeAccount, seal } from '../test/lifecycle';
 import { serverForSuite } from '../test/suite';
 import { sweepClips } from './clips';
 import { exportChats } from './departures';
+import { sentryForSuite } from './test/sentry';
 import { rawRows, storedClips } from './test/stored';
 import { openThread, sideOf } from './test/thread';
 import { wavOf } from './test/wav';
 
-const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
+const sentry = await sentryForSuite();
+const server = await serverForSuite({
+  now: '2027-03-01T08:00Z',
+  settings: { SENTRY_DSN: sentry.dsn },
+});
 const onlyTherapist = await server.addAccount('therapist');
 
 const MARKER = 'heliotrope-4417';
@@ -52,6 +58,25 @@ test('what is said is in no row, file, log or mail, and a run of replies sends o
     { from: 'me', kind: 'voice', durationSec: 2 },
     ...Array(3).fill({ from: 'therapist', body: MARKER }),
   ]);
+});
+
+test('a failure to store a message is reported to Sentry, without the message', async () => {
+  const { db } = server.services;
+  const { member, therapist } = await openThread(server, onlyTherapist);
+  // The `clientId` is not encrypted, so it shows whether the query or the failing row is quoted.
+  const message = { kind: 'text', body: MARKER, clientId: MARKER };
+  await db.execute(sql`alter table messages add constraint broken check (false) not valid`);
+  const attempts = await Promise.allSettled([member.send(message), therapist.send(message)]);
+  await db.execute(sql`alter table messages drop constraint broken`);
+  expect(attempts).toMatchObject(Array(2).fill({ reason: { status: 500 } }));
+
+  const reports = () => sentry.envelopes.filter((sent) => sent.includes('violates check'));
+  await expect.poll(reports).toHaveLength(2);
+  expect(server.logs()).toContain('violates check');
+  expect(sentry.envelopes.join() + server.logs()).not.toMatch(
+    new RegExp(`${MARKER}|${member.id}|${member.email}`),
+  );
+  expect(await member.send({ ...message, clientId: 'again' })).toMatchObject({ seq: 1 });
 });
 
 test('someone with only the work mailbox reads no chat or appointment through any route or socket', async () => {

@@ -1,23 +1,26 @@
 import type { ReplyHours } from '@respite/core/chat/chat-api';
 import { millisecondsInWeek } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { weeklyWindows } from '../booking/weekly-windows';
-import { type Db, only } from '../infra/database/db';
+import { type Db, only, prepared } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { knownZone } from '../infra/zones';
 import { replyHours } from './tables';
 
 const OFFICE_HOURS = { weekdays: [1, 2, 3, 4, 5], from: '09:00', to: '17:00' };
 
+const findHours = prepared((db) =>
+  db
+    .select({ saved: replyHours, timezone: users.timezone })
+    .from(users)
+    .leftJoin(replyHours, eq(replyHours.therapistId, users.id))
+    .where(eq(users.id, sql.placeholder('therapistId')))
+    .prepare('reply_hours'),
+);
+
 export async function replyHoursOf(db: Db, therapistId: string): Promise<ReplyHours> {
-  const { saved, timezone } = only(
-    await db
-      .select({ saved: replyHours, timezone: users.timezone })
-      .from(users)
-      .leftJoin(replyHours, eq(replyHours.therapistId, users.id))
-      .where(eq(users.id, therapistId)),
-  );
+  const { saved, timezone } = only(await findHours(db).execute({ therapistId }));
   return saved ?? { ...OFFICE_HOURS, timezone };
 }
 

@@ -6,7 +6,7 @@ import { rooms } from '../infra/live';
 import type { Services } from '../infra/services';
 import type { Connection } from '../infra/socket';
 import { listenersOf, receiveDeliveries } from './delivery';
-import { sendMessage } from './messages';
+import { sendMessage } from './sending';
 import { ownThread, type Thread } from './threads';
 
 const readingRoom = (conversationId: string, role: string): string =>

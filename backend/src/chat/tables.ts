@@ -17,6 +17,9 @@ export const conversations = pgTable(
     lastSeq: integer().notNull().default(0),
     memberReadSeq: integer().notNull().default(0),
     therapistReadSeq: integer().notNull().default(0),
+    /** How many of the other's messages come after that. Stored, so that an inbox counts nothing. */
+    memberUnread: integer().notNull().default(0),
+    therapistUnread: integer().notNull().default(0),
     waitingSince: instant(),
     lastMessageAt: instant(),
     createdAt: instant().notNull(),
@@ -78,5 +81,4 @@ export const replyHours = pgTable('reply_hours', {
   to: text().notNull(),
 });
 
-export type ConversationRow = typeof conversations.$inferSelect;
 export type MessageRow = typeof messages.$inferSelect;
