@@ -11,10 +11,11 @@ import { knownZone } from '../infra/zones';
 import { tellSlotsChanged } from './live';
 import { lockPeople } from './locks';
 import { savePractice } from './profile';
-import { isPractising, scheduleOf, slotsOf, windowsOf } from './schedule';
-import { appointments, availability } from './tables';
+import { isPractising, scheduleOf, slotsOf, windowsOf, type Schedule } from './schedule';
+import { appointments, availability, type AppointmentRow } from './tables';
 
 type Window = typeof availability.$inferSelect;
+type Booking = Pick<AppointmentRow, 'id' | 'start'>;
 
 const MAX_WINDOWS = 1000;
 
@@ -69,37 +70,62 @@ export function removeWindow(
   });
 }
 
+function bookingsAhead(db: Db, psychologistId: string, now: Date): Promise<Booking[]> {
+  return db
+    .select({ id: appointments.id, start: appointments.start })
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.psychologistId, psychologistId),
+        eq(appointments.status, 'booked'),
+        gt(appointments.start, now),
+      ),
+    )
+    .orderBy(appointments.start);
+}
+
+function uncoveredBy(schedule: Schedule, booked: Booking[], now: Date): Booking[] {
+  const working = windowsOf(schedule, +now);
+  return booked.filter(({ start }) => !isWorking(working, schedule.timeOff, +start));
+}
+
 export async function ownSchedule(
   { db, clock }: Services,
   psychologistId: string,
 ): Promise<z.output<typeof availabilityApi.get.reply>> {
   const now = clock.now();
-  const [schedule, windows, booked] = await Promise.all([
+  const [schedule, booked, windows] = await Promise.all([
     scheduleOf(db, psychologistId, +now),
+    bookingsAhead(db, psychologistId, now),
     db
       .select()
       .from(availability)
       .where(and(eq(availability.psychologistId, psychologistId), gt(availability.end, now)))
       .orderBy(availability.start),
-    db
-      .select({ id: appointments.id, start: appointments.start })
-      .from(appointments)
-      .where(
-        and(
-          eq(appointments.psychologistId, psychologistId),
-          eq(appointments.status, 'booked'),
-          gt(appointments.start, now),
-        ),
-      )
-      .orderBy(appointments.start),
   ]);
-  const working = windowsOf(schedule, +now);
   return {
     ...schedule,
     windows,
     slots: slotsOf(schedule, +now).map((start) => new Date(start)),
-    uncovered: booked.filter(({ start }) => !isWorking(working, schedule.timeOff, +start)),
+    uncovered: uncoveredBy(schedule, booked, now),
   };
+}
+
+/** For a warning before saving. The app cannot work it out, since Hermes lacks named zones. */
+export async function previewWeeklyHours(
+  { db, clock }: Services,
+  psychologistId: string,
+  weekly: WeeklyHours,
+): Promise<{ uncovered: Booking[] }> {
+  knownZone(weekly.timezone);
+  const now = clock.now();
+  const [schedule, booked] = await Promise.all([
+    scheduleOf(db, psychologistId, +now),
+    bookingsAhead(db, psychologistId, now),
+  ]);
+  const already = uncoveredBy(schedule, booked, now);
+  const after = uncoveredBy({ ...schedule, ...weekly }, booked, now);
+  return { uncovered: after.filter((booking) => !already.includes(booking)) };
 }
 
 /** Deletes windows that are over, except those that still anchor the grid of one that is not. */

@@ -10,6 +10,9 @@ import { appointments } from './tables';
 
 const LINK_MINUTES = 10;
 
+/** RFC 5546 requires one to publish or cancel. Our own address would name the app. */
+const ORGANIZER = { name: 'Appointment', email: 'no-reply@appointment.invalid' };
+
 export async function calendarLink(
   services: Services,
   viewer: Viewer,
@@ -37,6 +40,7 @@ export async function calendarFile({ db, clock }: Services, id: string): Promise
     start,
     end: addMinutes(start, durationMin),
     summary: 'Appointment',
+    organizer: ORGANIZER,
     class: ICalEventClass.PRIVATE,
     status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });

@@ -69,7 +69,7 @@ test('the calendar entry is discreet, in UTC, and keeps its UID through a move a
     const response = await fetch(await linkTo(appointment));
     expect(response.headers.get('content-type')).toMatch(/^text\/calendar/);
     const lines = (await response.text()).trim().split('\r\n');
-    return Object.fromEntries(lines.map((line) => line.split(':')));
+    return Object.fromEntries(lines.map((line) => line.split(/[:;](.*)/)));
   }
 
   const booked = await book(member, psychologist, '01-19T23:00');
@@ -80,14 +80,15 @@ test('the calendar entry is discreet, in UTC, and keeps its UID through a move a
     DTEND: '20270119T235000Z',
     SUMMARY: 'Appointment',
     SEQUENCE: '0',
+    ORGANIZER: 'CN="Appointment":mailto:no-reply@appointment.invalid',
   });
   expect(JSON.stringify(entry)).not.toMatch(/respite|psycholog|DESCRIPTION|URL|ATTENDEE/i);
 
   const moved = await move(member, booked, '01-20T00:00');
-  const { UID } = entry;
+  const { UID, ORGANIZER } = entry;
   expect(await entryOf(moved)).toMatchObject({ UID, SEQUENCE: '2', DTSTART: '20270120T000000Z' });
   await cancel(member, moved);
-  expect(await entryOf(moved)).toMatchObject({ UID, SEQUENCE: '3', METHOD: 'CANCEL' });
+  expect(await entryOf(moved)).toMatchObject({ UID, ORGANIZER, SEQUENCE: '3', METHOD: 'CANCEL' });
 
   const url = await linkTo(moved);
   expect((await fetch(url.replace(moved.id, booked.id))).status).toBe(403);

@@ -2,6 +2,7 @@ import { meApi } from '@respite/core/accounts/me-api';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { psychologistApi } from '@respite/core/booking/psychologist-api';
 import { expect, test } from 'vitest';
+import { purgeAccounts } from '../accounts/purge';
 import { cancelForSuspensions } from './departures';
 import { book, cancel, outcomeOf, read, slotsOf } from './test/actions';
 import { useScene } from './test/scene';
@@ -40,6 +41,19 @@ test('a departing psychologist leaves the list, and their members are told', asy
   expect(items.map(({ id }) => id)).not.toContain(psychologist.id);
   expect(await outcomeOf(book(member, psychologist, '03-03T11:00'))).toBe('404 not_found');
   expect(await scene.mailTo('left@home.test', /had to be cancelled/)).toMatch(/3 March at 10:00/);
+});
+
+test('the member keeps the appointment, and the news of it, after its psychologist is purged', async () => {
+  const [member, psychologist] = await scene.pair(MORNING);
+  const { id } = await book(member, psychologist, '03-03T10:00');
+  await psychologist.call(meApi.delete, { body: { password: psychologist.password } });
+  await purgeAccounts(scene.services);
+
+  expect((await member.call(appointmentApi.list)).items).toMatchObject([
+    { id, noticeDue: true, psychologist: { displayName: 'Former psychologist', photoUrl: null } },
+  ]);
+  const { url } = await member.call(meApi.exportLink);
+  expect(await (await fetch(url)).json()).toMatchObject({ appointments: [{ id }] });
 });
 
 test('a suspended company’s booking stands until it is 24 hours away', async () => {

@@ -13,7 +13,7 @@ export async function exportAppointments(
   const rows = await db
     .select({ row: appointments, psychologist: portraitColumns.displayName })
     .from(appointments)
-    .innerJoin(users, eq(users.id, appointments.psychologistId))
+    .leftJoin(users, eq(users.id, appointments.psychologistId))
     .leftJoin(practices, practiceOfUser)
     .where(eq(appointments.memberId, memberId))
     .orderBy(appointments.start);

@@ -9,9 +9,9 @@ import type { Services } from '../infra/services';
 import { practiceOfUser } from './schedule';
 import { practices } from './tables';
 
-/** Over `users` left-joined to `practices`, as is `profileColumns`. */
+/** Over `users` and `practices`, as is `profileColumns`. Once the account is purged, both are null. */
 export const portraitColumns = {
-  displayName: sql<string>`coalesce(${practices.displayName}, ${users.firstName})`,
+  displayName: sql<string>`coalesce(${practices.displayName}, ${users.firstName}, 'Former psychologist')`,
   // As a plain column, its being null would make Drizzle null the whole object around it.
   photoKey: sql<string | null>`${practices.photoKey}`,
 };

@@ -78,7 +78,7 @@ async function findShown(
     })
     .from(appointments)
     .innerJoin(members, eq(members.id, appointments.memberId))
-    .innerJoin(users, eq(users.id, appointments.psychologistId))
+    .leftJoin(users, eq(users.id, appointments.psychologistId))
     .leftJoin(practices, practiceOfUser)
     .where(and(belongsTo(viewer), where))
     .orderBy(desc(appointments.start), desc(appointments.id))

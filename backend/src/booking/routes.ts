@@ -5,7 +5,13 @@ import type { FastifyRequest } from 'fastify';
 import { badInput } from '../infra/errors';
 import type { Route } from '../infra/http/route';
 import type { Services } from '../infra/services';
-import { addWindow, ownSchedule, removeWindow, saveWeeklyHours } from './availability';
+import {
+  addWindow,
+  ownSchedule,
+  previewWeeklyHours,
+  removeWindow,
+  saveWeeklyHours,
+} from './availability';
 import { book, reschedule } from './book';
 import { calendarFile, calendarLink } from './calendar';
 import { cancel, dismissNotice, reopen } from './cancel';
@@ -37,6 +43,9 @@ export function availabilityRoutes(route: Route, services: Services): void {
   route(availabilityApi.get, ({ account }) => ownSchedule(services, account.id));
   route(availabilityApi.saveWeekly, ({ account, body }) =>
     saveWeeklyHours(services, account.id, body),
+  );
+  route(availabilityApi.previewWeekly, ({ account, body }) =>
+    previewWeeklyHours(services, account.id, body),
   );
   route(availabilityApi.addExtra, ({ account, body }) =>
     addWindow(services, { ...body, psychologistId: account.id, kind: 'extra' }),

@@ -46,7 +46,12 @@ export function periodAt(now: number): { since: string; until: string } {
   };
 }
 
-export const isPractising = and(sql`${users.role} = 'psychologist'`, isNull(users.deletedAt));
+/** Having no company lets the staff index find them among any number of members. */
+export const isPractising = and(
+  sql`${users.role} = 'psychologist'`,
+  isNull(users.companyId),
+  isNull(users.deletedAt),
+);
 export const practiceOfUser = eq(practices.psychologistId, users.id);
 
 const findSchedule = prepared((db) =>

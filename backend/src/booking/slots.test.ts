@@ -76,6 +76,28 @@ test('moving a window under a booking keeps the booking, warns, and offers nothi
   expect((await psychologist.call(availabilityApi.get)).uncovered).toEqual([{ id, start }]);
 });
 
+test('a preview names the bookings that new weekly hours would stop covering, and stores nothing', async () => {
+  const psychologist = await scene.psychologist();
+  const weekly = { timezone: 'Europe/Paris', hours: everyDay('09:00', '12:00') };
+  await psychologist.call(availabilityApi.saveWeekly, { body: weekly });
+  for (const start of ['03-03T08:00', '03-03T10:00', '03-04T08:00']) {
+    await book(await scene.member(), psychologist, start);
+  }
+  const thursday = { start: at('03-04T00:00'), end: at('03-05T00:00') };
+  await psychologist.call(availabilityApi.addTimeOff, { body: thursday });
+  async function touchedBy(change: Partial<typeof weekly>) {
+    const body = { ...weekly, ...change };
+    const { uncovered } = await psychologist.call(availabilityApi.previewWeekly, { body });
+    return uncovered.map(({ start }) => start);
+  }
+
+  expect(await touchedBy({ hours: everyDay('09:00', '11:50') })).toEqual([]);
+  expect(await touchedBy({ hours: everyDay('09:00', '11:49') })).toEqual([at('03-03T10:00')]);
+  expect(await touchedBy({ timezone: 'Europe/London' })).toEqual([at('03-03T08:00')]);
+  await expect(touchedBy({ timezone: 'Mars/Olympus' })).rejects.toThrow(/not a known time zone/);
+  expect(await psychologist.call(availabilityApi.get)).toMatchObject(weekly);
+});
+
 test('bad availability is refused by name, and changes nothing', async () => {
   const psychologist = await scene.psychologist(['03-03T10:00', '03-03T11:00']);
   const before = await psychologist.call(availabilityApi.get);

@@ -51,7 +51,8 @@ export const appointments = pgTable(
   {
     id: primaryId(),
     memberId: person(),
-    psychologistId: person(),
+    /** No foreign key: the member's history, and news of a cancellation, outlive the account. */
+    psychologistId: uuid().notNull(),
     start: instant().notNull(),
     durationMin: integer().notNull().default(DURATION_MIN),
     status: text({ enum: STATUSES }).notNull().default('booked'),

@@ -58,15 +58,16 @@ it('takes entries only from a member who joined, and members only from a team', 
 
 it('ends at the member’s own midnight, and takes entries for 48 hours more', async () => {
   const acme = await companyWithChallenge(server);
-  const [ana, ben] = await acme.team('Design', [0, null], 'America/Los_Angeles');
+  const [ana, ben] = await acme.team('Design', [null, null], 'America/Los_Angeles');
   server.clock.set('2027-03-01T07:59Z');
   expect((await acme.view(ana)).phase).toBe('active');
 
-  server.clock.set('2027-03-03T07:59Z');
+  server.clock.set('2027-03-03T07:59:59Z');
+  await acme.join(ana);
   await acme.send(ana, { '2027-02-28': 900 });
-  await expect(acme.join(ben)).rejects.toMatchObject({ code: 'challenge_ended' });
 
   server.clock.set('2027-03-03T08:00Z');
+  await expect(acme.join(ben)).rejects.toMatchObject({ code: 'challenge_ended' });
   await expect(acme.send(ana, { '2027-02-28': 901 })).rejects.toMatchObject({
     code: 'challenge_ended',
   });

@@ -1,5 +1,5 @@
 import { ApiError } from '@respite/core/api/error';
-import type { Entries } from '@respite/core/challenges/api';
+import type { Entries, MemberChallenge } from '@respite/core/challenges/api';
 import { DAILY_CAP } from '@respite/core/challenges/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Account } from '../infra/account';
@@ -14,15 +14,18 @@ import { challenges, entries, participants } from './tables';
 /** The first zone to reach each date. A phone may be in another than its account says. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
-const ended = (): ApiError => new ApiError(409, 'challenge_ended', 'This challenge has ended.');
+function refuseIfClosed({ phase, acceptsEntries }: MemberChallenge): void {
+  if (phase === 'ended' && !acceptsEntries) {
+    throw new ApiError(409, 'challenge_ended', 'This challenge has ended.');
+  }
+}
 
 export async function joinChallenge(
   services: Services,
   member: Account,
   id: string,
 ): Promise<void> {
-  const { phase } = await findChallenge(services, member, id);
-  if (phase === 'ended') throw ended();
+  refuseIfClosed(await findChallenge(services, member, id));
   if (!member.teamId) {
     const message = 'You are not in a team yet. Ask your company admin to add you to one.';
     throw new ApiError(409, 'no_team', message);
@@ -81,13 +84,10 @@ export async function putEntries(
 ): Promise<void> {
   const { db, clock } = services;
   const now = clock.now();
-  const { joined, phase, acceptsEntries, startDate, endDate, publishedOn } = await findChallenge(
-    services,
-    member,
-    id,
-  );
+  const challenge = await findChallenge(services, member, id);
+  const { joined, startDate, endDate, publishedOn } = challenge;
   if (!joined) throw new ApiError(409, 'not_joined', 'Join this challenge first.');
-  if (phase === 'ended' && !acceptsEntries) throw ended();
+  refuseIfClosed(challenge);
 
   const latest = dateIn(EARLIEST_ZONE, now);
   for (const [index, { date }] of body.entries.entries()) {

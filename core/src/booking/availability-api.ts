@@ -38,13 +38,15 @@ const availability = z.object({
 });
 export type Availability = Wire<typeof availability>;
 
+const bookings = z.array(z.object({ id, start: instant }));
+
 const schedule = weeklyHours.extend({
   /** Extra windows and time off that have not ended. */
   windows: z.array(availability),
   /** What members are offered now. */
   slots: z.array(instant),
   /** Bookings that these hours do not cover. They stand until someone cancels them. */
-  uncovered: z.array(z.object({ id, start: instant })),
+  uncovered: bookings,
 });
 export type Schedule = Wire<typeof schedule>;
 
@@ -65,6 +67,14 @@ export const availabilityApi = {
     access: psychologistOnly,
     body: weeklyHours,
     reply: weeklyHours,
+  }),
+  previewWeekly: endpoint({
+    method: 'POST',
+    path: '/availability/weekly/preview',
+    summary: 'The bookings that these weekly hours would stop covering; stores nothing',
+    access: psychologistOnly,
+    body: weeklyHours,
+    reply: z.object({ uncovered: bookings }),
   }),
   addExtra: endpoint({
     method: 'POST',
