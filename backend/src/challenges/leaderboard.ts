@@ -1,33 +1,12 @@
 import type { ChallengeDetail } from '@respite/core/challenges/api';
 import { leaderboardOf } from '@respite/core/challenges/rules';
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
-import { teams, users } from '../accounts/tables';
+import { and, eq } from 'drizzle-orm';
 import type { Account } from '../infra/account';
-import { prepared } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { dateIn } from './calendar';
 import { findChallenge } from './records';
-import { entries, participants } from './tables';
-
-const teamTallies = prepared((db) =>
-  db
-    .select({
-      teamId: teams.id,
-      name: teams.name,
-      members: count(users.id),
-      contributors: count(sql`nullif(${participants.total}, 0)`),
-      total: sql`coalesce(sum(${participants.total}), 0)`.mapWith(Number),
-    })
-    .from(teams)
-    .leftJoin(users, and(eq(users.teamId, teams.id), isNull(users.deletedAt)))
-    .leftJoin(
-      participants,
-      and(eq(participants.userId, users.id), eq(participants.challengeId, sql.placeholder('id'))),
-    )
-    .where(eq(teams.companyId, sql.placeholder('companyId')))
-    .groupBy(teams.id)
-    .prepare('challenge_team_tallies'),
-);
+import { entries } from './tables';
+import { teamTallies } from './tallies';
 
 export async function challengeDetail(
   services: Services,
@@ -38,7 +17,7 @@ export async function challengeDetail(
   const challenge = await findChallenge(services, member, id);
   const today = dateIn(member.timezone, clock.now());
   const [tallies, [todays]] = await Promise.all([
-    teamTallies(db).execute({ id, companyId: challenge.companyId }),
+    teamTallies(services, challenge, member.teamId),
     db
       .select({ value: entries.value })
       .from(entries)

@@ -2,13 +2,14 @@ import type { CompanyChallenge, NewChallenge } from '@respite/core/challenges/ap
 import { ApiError } from '@respite/core/api/error';
 import { and, eq } from 'drizzle-orm';
 import { recordAction } from '../audit/log';
+import { companyOf } from '../companies/access';
 import type { Account } from '../infra/account';
 import { only } from '../infra/database/db';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { dateIn, timingFor } from './calendar';
 import { publishTotals } from './company-total';
-import { companyOf, LATEST_FIRST } from './records';
+import { LATEST_FIRST } from './records';
 import { challenges } from './tables';
 
 /** Years of weekly challenges. It lets the lists go without pages. */

@@ -1,5 +1,6 @@
 import type { MemberChallenge } from '@respite/core/challenges/api';
 import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import { companyOf } from '../companies/access';
 import type { Account } from '../infra/account';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
@@ -7,12 +8,6 @@ import { timingFor } from './calendar';
 import { type Challenge, challenges, participants } from './tables';
 
 export const LATEST_FIRST = [desc(challenges.endDate), asc(challenges.title)];
-
-export function companyOf({ companyId }: Account): string {
-  if (!companyId)
-    throw new Error('Only members and admins reach challenges, and both have a company.');
-  return companyId;
-}
 
 type Seen = Challenge & MemberChallenge;
 

@@ -1,9 +1,7 @@
 import { challengeApi, type NewChallenge } from '@respite/core/challenges/api';
-import { eq } from 'drizzle-orm';
-import { users } from '../../accounts/tables';
+import { rosterApi } from '@respite/core/roster/roster-api';
 import type { TestAccount } from '../../test/people';
 import type { TestServer } from '../../test/server';
-import { challengesSubject } from '..';
 
 export const FEBRUARY: NewChallenge = {
   title: 'February steps',
@@ -16,7 +14,6 @@ export const FEBRUARY: NewChallenge = {
 /** A company of its own with one challenge, at noon UTC on 10 February. */
 export async function companyWithChallenge(server: TestServer) {
   server.clock.set('2027-02-10T12:00Z');
-  const { db } = server.services;
   const { id: companyId } = await server.addCompany();
   const admin = await server.addAccount('admin', { companyId });
   const { id } = await admin.call(challengeApi.create, { body: FEBRUARY });
@@ -27,6 +24,8 @@ export async function companyWithChallenge(server: TestServer) {
     const entries = Object.entries(days).map(([date, value]) => ({ date, value }));
     return member.call(challengeApi.putEntries, { params, body: { source: 'healthkit', entries } });
   };
+  const list = ({ email }: TestAccount, team?: string) =>
+    admin.call(rosterApi.save, { body: { people: [{ email, team }] } });
 
   return {
     admin,
@@ -44,6 +43,7 @@ export async function companyWithChallenge(server: TestServer) {
       for (const value of steps) {
         const member = await server.addAccount('member', { companyId, teamId, timezone });
         members.push(member);
+        await list(member, name);
         if (value === null) continue;
         await join(member);
         await send(member, { '2027-02-09': value });
@@ -51,13 +51,13 @@ export async function companyWithChallenge(server: TestServer) {
       return members as [TestAccount, TestAccount, ...TestAccount[]];
     },
 
-    remove: (member: TestAccount) =>
-      db.update(users).set({ deletedAt: server.clock.now() }).where(eq(users.id, member.id)),
+    /** Lists someone on the roster, which also moves them, or restores them after a removal. */
+    list,
 
-    purge: (member: TestAccount) =>
-      db.transaction(async (tx) => {
-        await challengesSubject.purge!(tx, member.id, server.services);
-        await tx.delete(users).where(eq(users.id, member.id));
-      }),
+    async remove(member: TestAccount) {
+      const { items } = await admin.call(rosterApi.list, { query: {} });
+      const { id } = items.find(({ email }) => email === member.email)!;
+      await admin.call(rosterApi.remove, { params: { id } });
+    },
   };
 }
