@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { ApiError } from '@respite/core/api/error';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Services } from '../infra/services';
 import { measure, type Measures } from './measure';
+import { preparePicture } from './picture';
 import { assets } from './tables';
-
-const PICTURE_TYPES = ['png', 'jpg', 'webp'];
 
 /** Stores a file and records it, or leaves nothing behind. */
 async function keep<Facts extends Partial<Measures>>(
@@ -42,10 +39,7 @@ export async function takeInPicture(
   services: Services,
   source: Readable | Buffer,
 ): Promise<{ key: string }> {
-  const bytes = Buffer.isBuffer(source) ? source : await buffer(source);
-  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  if (!type || !PICTURE_TYPES.includes(type.ext)) {
-    throw new ApiError(400, 'picture_invalid', 'Use a PNG, JPEG or WebP picture.');
-  }
-  return keep(services, `pictures/${randomUUID()}.${type.ext}`, bytes, async () => ({}));
+  const sent = Buffer.isBuffer(source) ? source : await buffer(source);
+  const { bytes, extension } = await preparePicture(sent);
+  return keep(services, `pictures/${randomUUID()}.${extension}`, bytes, async () => ({}));
 }

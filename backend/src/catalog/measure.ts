@@ -1,7 +1,18 @@
 import { buffer } from 'node:stream/consumers';
 import { ApiError } from '@respite/core/api/error';
 import { MAX_SESSION_SEC } from '@respite/core/catalog/entities';
-import { CustomSource, Input, type InputTrack, MP4 } from 'mediabunny';
+import {
+  CustomSource,
+  EncodedPacketSink,
+  Input,
+  type InputTrack,
+  MATROSKA,
+  MP3,
+  MP4,
+  QTFF,
+  WAVE,
+  WEBM,
+} from 'mediabunny';
 import type { Files } from '../infra/files/files';
 
 export interface Measures {
@@ -9,12 +20,17 @@ export interface Measures {
   durationSec: number;
 }
 
-const HOW_TO_EXPORT = 'Export it as MP4 with H.264 video and AAC sound.';
+const HOW_TO_EXPORT = 'Export video as MP4 with H.264 and AAC, and sound alone as M4A with AAC.';
 /** Baseline, Main and High. Phones cannot decode the 10-bit, 4:2:2 and 4:4:4 profiles. */
 const PHONE_PROFILES = /^avc[13]\.(42|4d|58|64)/i;
 /** The index of twelve hours of video is a fraction of this. */
 const MAX_READ_BYTES = 128 * 1024 ** 2;
 const MAX_BOXES = 20_000;
+const MAX_LEAD_SEC = 2;
+/** Recognised only to be named in the refusal. */
+const NAMED_FORMATS = [QTFF, MATROSKA, WEBM, WAVE, MP3];
+/** The index, a fragment's index, and the samples. */
+const VITAL_BOXES = ['moov', 'moof', 'mdat'];
 
 type Read = (start: number, end: number) => Promise<Buffer>;
 
@@ -31,6 +47,17 @@ async function checkTrack(track: InputTrack, wanted: 'avc' | 'aac'): Promise<voi
   if (codec === 'avc' && !PHONE_PROFILES.test((await track.getCodecParameterString()) ?? '')) {
     throw unplayable('Phones cannot play this H.264 profile. Export it as 8-bit 4:2:0.');
   }
+  // A copy that broke off can have its full size, with zeros for the part that never came.
+  const last = await new EncodedPacketSink(track).getPacket(Infinity);
+  if (!last?.data.some(Boolean)) throw cutShort();
+}
+
+async function checkFormat(input: Input): Promise<void> {
+  const format = await input.getFormat().catch(() => undefined);
+  if (format === MP4) return;
+  const name = format === QTFF ? 'QuickTime (.mov)' : format?.name;
+  const found = name ? `This file's format is ${name}.` : 'This is not an MP4 file.';
+  throw unplayable(`${found} ${HOW_TO_EXPORT}`);
 }
 
 /**
@@ -47,8 +74,14 @@ async function checkWhole(read: Read, size: number): Promise<void> {
     const stated = header.readUInt32BE();
     // 1 means that a 64-bit size follows the name, and 0 that the box runs to the end.
     const length = stated === 1 ? Number(header.readBigUInt64BE(8)) : stated || size - offset;
-    if (length < 8) throw cutShort();
-    hasSamples ||= header.toString('latin1', 4, 8) === 'mdat';
+    const name = header.toString('latin1', 4, 8);
+    if (length < 8 || offset + length > size) {
+      if (VITAL_BOXES.includes(name)) throw cutShort();
+      // Phones and tag editors append notes of their own, which players ignore.
+      offset = size;
+      break;
+    }
+    hasSamples ||= name === 'mdat';
     offset += length;
   }
   if (offset !== size || !hasSamples) throw cutShort();
@@ -60,7 +93,12 @@ async function inspect(input: Input): Promise<Measures> {
   if (!video && !audio) throw cutShort();
   if (video) await checkTrack(video, 'avc');
   if (audio) await checkTrack(audio, 'aac');
-  const seconds = await input.computeDuration([video, audio].filter((track) => track !== null));
+  const tracks = [video, audio].filter((track) => track !== null);
+  // Players disagree on whether a gap counts towards the length, and so towards a completion.
+  if ((await input.getFirstTimestamp(tracks)) > MAX_LEAD_SEC) {
+    throw unplayable('This recording begins with an empty gap. Export it again without the gap.');
+  }
+  const seconds = await input.computeDuration(tracks);
   if (!(seconds >= 1 && seconds <= MAX_SESSION_SEC)) {
     throw unplayable(`A recording lasts between 1 second and ${MAX_SESSION_SEC / 3600} hours.`);
   }
@@ -84,9 +122,9 @@ export async function measure(files: Files, key: string, size: number): Promise<
     prefetchProfile: 'fileSystem',
     handleUnhandledError: () => {},
   });
-  const input = new Input({ source, formats: [MP4] });
+  const input = new Input({ source, formats: [MP4, ...NAMED_FORMATS] });
   try {
-    if (!(await input.canRead())) throw unplayable(`This is not an MP4 file. ${HOW_TO_EXPORT}`);
+    await checkFormat(input);
     await checkWhole(read, size);
     return await inspect(input);
   } catch (error) {

@@ -12,7 +12,7 @@ import {
 } from './entities';
 
 export const MAX_MEDIA_BYTES = 2 * 1024 ** 3;
-export const MAX_PICTURE_BYTES = 5 * 1024 ** 2;
+export const MAX_PICTURE_BYTES = 25 * 1024 ** 2;
 export const MAX_CAPTIONS_BYTES = 2 * 1024 ** 2;
 
 /** Names a file that the server has taken in. */

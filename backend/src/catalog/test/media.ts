@@ -26,6 +26,7 @@ export const TINY_PNG = Buffer.from(
 export interface TinyMedia {
   durationSec: number;
   mediaType?: 'audio' | 'video';
+  startSec?: number;
   /** Where the index goes; at the front unless told. */
   fastStart?: 'in-memory' | 'fragmented' | false;
 }
@@ -34,6 +35,7 @@ export interface TinyMedia {
 export async function tinyMp4({
   durationSec,
   mediaType = 'video',
+  startSec = 0,
   fastStart = 'in-memory',
 }: TinyMedia): Promise<Buffer> {
   const target = new BufferTarget();
@@ -45,12 +47,12 @@ export async function tinyMp4({
   await output.start();
 
   for (let second = 0; mediaType === 'video' && second < durationSec; second++) {
-    await picture.add(new EncodedPacket(FRAME, 'key', second, 1), {
+    await picture.add(new EncodedPacket(FRAME, 'key', startSec + second, 1), {
       decoderConfig: { codec: 'avc1.42c00a', codedWidth: 64, codedHeight: 36 },
     });
   }
   for (let at = 0; (at + 1) * SILENCE_SEC <= durationSec; at++) {
-    await sound.add(new EncodedPacket(SILENCE, 'key', at * SILENCE_SEC, SILENCE_SEC), {
+    await sound.add(new EncodedPacket(SILENCE, 'key', startSec + at * SILENCE_SEC, SILENCE_SEC), {
       decoderConfig: {
         codec: 'mp4a.40.2',
         sampleRate: SAMPLE_RATE,
