@@ -63,7 +63,7 @@ export function PathList({ sessions, next, under }: Props): ReactNode {
             })}
           </View>
         )}
-      </Paged>{' '}
+      </Paged>
     </Section>
   );
 }
