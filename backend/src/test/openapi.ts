@@ -1,6 +1,6 @@
 import type { Role } from '@respite/core/accounts/user';
 
-interface Schema {
+export interface Schema {
   type?: string;
   format?: string;
   pattern?: string;
@@ -14,6 +14,9 @@ interface Schema {
   minItems?: number;
   minLength?: number;
   minimum?: number;
+  maxItems?: number;
+  maxLength?: number;
+  maximum?: number;
 }
 
 export interface Operation {
@@ -37,7 +40,7 @@ export async function operationsOf(serverUrl: string): Promise<Operation[]> {
 }
 
 /** A value that passes the schema, so that a request gets past validation to the route's own checks. */
-function sampleOf(schema: Schema, id: string, now: Date): unknown {
+export function sampleOf(schema: Schema, id: string, now: Date): unknown {
   const { type, pattern, properties = {}, required = [] } = schema;
   const alternative = (schema.anyOf ?? schema.oneOf)?.[0];
   if (alternative) return sampleOf(alternative, id, now);

@@ -30,6 +30,8 @@ export interface People {
   addTeam: (companyId: string, name: string) => Promise<string>;
   /** Signed in and past onboarding. A member or admin gets a company of their own unless given one. */
   addAccount: (role: Role, values?: Partial<UserRow>) => Promise<TestAccount>;
+  /** One more sign-in of someone who exists. */
+  signIn: (user: UserRow) => Promise<TestAccount>;
   /** A pending invitation for a member, with its mail queued. */
   addInvitation: (values?: {
     email?: string;
@@ -47,8 +49,21 @@ export function peopleOf(current: () => Services, serverUrl: string): People {
     return only(await db.insert(companies).values(company).returning());
   };
 
+  const signIn: People['signIn'] = async (user) => {
+    const tokens = await beginSignIn(current().db, current(), user.id);
+    const signInId = await signInOf(current(), tokens.accessToken);
+    const accessToken = (): Promise<string> => issueAccessToken(current(), signInId);
+    const { call } = createClient({
+      serverUrl,
+      loadTokens: async () => ({ ...tokens, accessToken: await accessToken() }),
+      saveTokens: async () => undefined,
+    });
+    return { ...user, password: TEST_PASSWORD, signInId, tokens, accessToken, call };
+  };
+
   return {
     addCompany,
+    signIn,
     addTeam: async (companyId, name) =>
       only(await current().db.insert(teams).values({ companyId, name }).returning()).id,
 
@@ -63,16 +78,7 @@ export function peopleOf(current: () => Services, serverUrl: string): People {
         createdAt: clock.now(),
       };
       const row = { ...defaults, role, companyId, passwordHash: await passwordHash, ...values };
-      const user = only(await db.insert(users).values(row).returning());
-      const tokens = await beginSignIn(db, current(), user.id);
-      const signInId = await signInOf(current(), tokens.accessToken);
-      const accessToken = (): Promise<string> => issueAccessToken(current(), signInId);
-      const { call } = createClient({
-        serverUrl,
-        loadTokens: async () => ({ ...tokens, accessToken: await accessToken() }),
-        saveTokens: async () => undefined,
-      });
-      return { ...user, password: TEST_PASSWORD, signInId, tokens, accessToken, call };
+      return signIn(only(await db.insert(users).values(row).returning()));
     },
 
     async addInvitation({ email = someAddress('member'), companyId } = {}) {

@@ -33,17 +33,21 @@ export function startProgram(
   };
 }
 
-/** Runs the `respite` command from its sources, with no setting but those given. */
-export function runRespite(command: string, settings: Environment): Program {
-  const cli = join(import.meta.dirname, '../cli.ts');
+const FROM_SOURCES = ['--import', 'tsx', join(import.meta.dirname, '../cli.ts')];
+
+/** Runs the `respite` command with no setting but those given. `entry` is what Node is to run. */
+export function runRespite(command: string, settings: Environment, entry = FROM_SOURCES): Program {
   const env = { PATH: process.env.PATH, ...settings };
-  return startProgram(process.execPath, ['--import', 'tsx', cli, command], { env });
+  return startProgram(process.execPath, [...entry, command], { env });
 }
 
 /** `respite serve` in a process of its own, on the real clock. */
-export async function startInstance(settings: Environment): Promise<Program & { url: string }> {
+export async function startInstance(
+  settings: Environment,
+  entry?: string[],
+): Promise<Program & { url: string }> {
   const port = settings.PORT ?? String(await freePort());
-  const program = runRespite('serve', { ...settings, PORT: port, LOG_LEVEL: 'info' });
+  const program = runRespite('serve', { ...settings, PORT: port, LOG_LEVEL: 'info' }, entry);
   await until(
     () => program.output().includes('is listening') || program.child.exitCode !== null,
     180_000,

@@ -51,7 +51,9 @@ export interface TestServer extends People {
   /** Any request under /api, for statuses and malformed input. */
   request: (method: string, path: string, options?: RawRequest) => Promise<RawAnswer>;
   connect: (account: TestAccount) => Promise<Socket>;
-  /** Waits for the mail queue to empty, and returns that address's mail, newest first. */
+  /** Waits for the mail queue to empty. */
+  mailSent: () => Promise<unknown>;
+  /** Waits likewise, and returns that address's mail, newest first. */
   mailTo: (email: string) => Promise<SavedMail[]>;
   /** Runs every subject's scheduled jobs once. In tests they never run by themselves. */
   runJobs: () => Promise<void>;
@@ -118,6 +120,8 @@ export async function startTestServer(options: TestOptions = {}): Promise<TestSe
       },
     });
   let running = await start();
+  const mailSent = () =>
+    until(async () => (await running.services.db.$count(mails, eq(mails.status, 'queued'))) === 0);
 
   return {
     ...peopleOf(() => running.services, url),
@@ -134,10 +138,10 @@ export async function startTestServer(options: TestOptions = {}): Promise<TestSe
     }).call,
     request: (method, path, raw) => request(`${url}/api${path}`, method, raw),
     connect: async (account) => connectSocket(url, await account.accessToken()),
+    mailSent,
     async mailTo(email) {
-      const { db, settings: own } = running.services;
-      await until(async () => (await db.$count(mails, eq(mails.status, 'queued'))) === 0);
-      return (await savedMails(own)).filter(({ to }) => to === email);
+      await mailSent();
+      return (await savedMails(running.services.settings)).filter(({ to }) => to === email);
     },
     async runJobs() {
       const { services } = running;

@@ -34,13 +34,16 @@ export const email = z
   .max(254, 'This e-mail address is too long.')
   .regex(z.regexes.email, 'Enter an e-mail address such as name@company.com.');
 
-/** Text that a person typed. PostgreSQL cannot store the NUL character. */
+/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Text that a person typed. */
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((value) => !value.includes('\0'), 'This contains a character that cannot be saved.');
+    .refine((value) => !UNSTORABLE.test(value), 'This contains a character that cannot be saved.');
 }
 
 export function requiredText(maxLength: number): z.ZodString {

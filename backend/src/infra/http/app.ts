@@ -8,6 +8,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { refusalFor } from '../errors';
 import type { Services } from '../services';
+import { acceptJsonBodies } from './json-body';
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -26,12 +27,7 @@ export async function createApp({ log, publicUrl, settings }: Services): Promise
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
   app.addContentTypeParser('application/octet-stream', (_request, _stream, done) => done(null));
-
-  // Many HTTP clients name JSON on every request, with a body or without.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, json, done) =>
-    json === '' ? done(null) : parseJson(request, json as string, done),
-  );
+  acceptJsonBodies(app);
 
   // The route's pattern, never its URL or the caller: URLs hold signatures, codes and ids.
   app.addHook('onResponse', (request, reply, done) => {
