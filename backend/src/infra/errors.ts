@@ -45,7 +45,6 @@ function explain(error: unknown, log: Log): ApiError {
   const { statusCode = 500, message } = error as { statusCode?: number; message: string };
   if (statusCode === 413) return tooLarge();
   if (statusCode === 404) return notFound();
-  if (statusCode === 415) return badInput('body', 'Send the body as application/json.');
   if (statusCode < 500) return invalid('body', message);
   if (isOutage(error)) {
     log.warn({ err: error }, 'A service that the server needs is away');

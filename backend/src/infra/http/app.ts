@@ -8,7 +8,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { refusalFor } from '../errors';
 import type { Services } from '../services';
-import { acceptJsonBodies } from './json-body';
+import { acceptBodies } from './bodies';
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -26,8 +26,7 @@ export async function createApp({ log, publicUrl, settings }: Services): Promise
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
-  app.addContentTypeParser('application/octet-stream', (_request, _stream, done) => done(null));
-  acceptJsonBodies(app);
+  acceptBodies(app);
 
   // The route's pattern, never its URL or the caller: URLs hold signatures, codes and ids.
   app.addHook('onResponse', (request, reply, done) => {

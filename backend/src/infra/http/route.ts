@@ -37,8 +37,8 @@ declare module 'fastify' {
 }
 
 function limitedUpload(request: FastifyRequest, limit: number): Readable {
-  if (request.mediaType !== 'application/octet-stream') {
-    throw badInput('body', 'Send the file as application/octet-stream.');
+  if (request.mediaType === 'application/json' || request.mediaType === 'multipart/form-data') {
+    throw badInput('body', 'Send the file itself as the body, as application/octet-stream.');
   }
   if (Number(request.headers['content-length']) > limit) throw tooLarge();
   let received = 0;

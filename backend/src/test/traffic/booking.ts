@@ -110,6 +110,10 @@ export const bookingScenarios = [
     ...(await newWindow(world)),
     body: WEEKLY_HOURS,
   })),
+  scenario(availabilityApi.previewWeekly, ({ psychologist }) => ({
+    as: psychologist,
+    body: WEEKLY_HOURS,
+  })),
   scenario(availabilityApi.addExtra, newWindow),
   scenario(availabilityApi.addTimeOff, newWindow),
   scenario(availabilityApi.remove, async (world) => {

@@ -26,6 +26,23 @@ test.each(['A\0', 'A\ud83d'])('text that cannot be stored is refused: %j', async
   expect((await patchMe({ firstName: 'A😀' })).body.firstName).toBe('A😀');
 });
 
+test.each(['text/csv', 'text/plain', 'application/x-www-form-urlencoded'])(
+  'a file may be sent as %s, and JSON may not',
+  async (type) => {
+    const sending = { as: await server.addAccount('admin'), headers: { 'content-type': type } };
+    const read = await server.request('POST', '/roster/read', {
+      ...sending,
+      body: 'ana@acme.test',
+    });
+    expect(read.body.people).toMatchObject([{ email: 'ana@acme.test' }]);
+    const saved = await server.request('POST', '/roster', { ...sending, body: { people: [] } });
+    expect(saved).toMatchObject({
+      status: 400,
+      body: { message: 'Send the body as application/json.' },
+    });
+  },
+);
+
 test('a body over 256 KiB is refused', async () => {
   expect((await patchMe({ other: 'a'.repeat(256 * 1024) })).status).toBe(413);
 });

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '@respite/core/api/error';
+import { badInput } from '../errors';
 
 const MAX_DEPTH = 32;
 /** The largest roster has 150,000. */
@@ -27,7 +28,16 @@ function complexityRefusal(json: string): ApiError | undefined {
   return undefined;
 }
 
-export function acceptJsonBodies(app: FastifyInstance): void {
+/** A file stays a stream, for its route to read. Its bytes say what it is, whatever type it is sent as. */
+export function acceptBodies(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (request, _stream, done) =>
+    done(
+      request.routeOptions.schema?.body
+        ? badInput('body', 'Send the body as application/json.')
+        : null,
+    ),
+  );
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
     'application/json',
