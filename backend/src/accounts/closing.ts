@@ -1,14 +1,13 @@
 import { addDays } from 'date-fns';
-import { and, type Column, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, type Column, desc, eq, gt, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Role } from '@respite/core/accounts/user';
+import { RESTORE_DAYS } from '@respite/core/roster/limits';
 import { afterCommit, type Db, isAnyOf } from '../infra/database/db';
 import { rooms } from '../infra/live';
 import type { Services } from '../infra/services';
-import { lockCompany } from './seats';
+import { type CompanyRow, freeSeats, lockCompany } from './seats';
 import { endSignInsOf } from './sign-ins';
-import { invitations, mailedTokens, type UserRow, users } from './tables';
-
-const RESTORABLE_DAYS = 14;
+import { invitations, mailedTokens, users } from './tables';
 
 /** A role in a company, or on the staff when `companyId` is null. */
 export interface Place {
@@ -44,6 +43,13 @@ async function close(
   afterCommit(tx, () => services.live.disconnect(ids.map(rooms.user)));
 }
 
+export async function revokeInvitations(tx: Db, place: Place, emails: string[]): Promise<void> {
+  await tx
+    .update(invitations)
+    .set({ status: 'revoked' })
+    .where(and(inPlace(invitations, place, emails), eq(invitations.status, 'pending')));
+}
+
 /**
  * Revokes these people's invitations and closes their accounts, and does not say which was which.
  * Their sign-ins are kept, and refused, so that the app can explain what happened.
@@ -55,46 +61,47 @@ export async function removeAccounts(
   emails: string[],
 ): Promise<void> {
   if (place.companyId) await lockCompany(tx, place.companyId);
-  await tx
-    .update(invitations)
-    .set({ status: 'revoked' })
-    .where(and(inPlace(invitations, place, emails), eq(invitations.status, 'pending')));
+  await revokeInvitations(tx, place, emails);
   await close(
     tx,
     services,
     inPlace(users, place, emails),
-    addDays(services.clock.now(), RESTORABLE_DAYS),
+    addDays(services.clock.now(), RESTORE_DAYS),
   );
 }
 
-/** A person's own deletion, which is final. */
+/** A person's own deletion, which is final, also for any earlier account of theirs that was removed. */
 export async function deleteAccount(tx: Db, services: Services, userId: string): Promise<void> {
   await close(tx, services, eq(users.id, userId), null);
+  const address = tx.select({ email: users.email }).from(users).where(eq(users.id, userId));
+  await tx.update(users).set({ restorableUntil: null }).where(inArray(users.email, address));
   await endSignInsOf(tx, services, [userId]);
 }
 
-/** Brings back at most `limit` recently removed accounts. None of `emails` may have a live one. */
+/** Brings back recently removed accounts while seats last. None of `emails` may have a live one. */
 export async function restoreAccounts(
   tx: Db,
   services: Services,
   place: Place,
   emails: string[],
-  limit: number,
-): Promise<UserRow[]> {
-  const candidates = await tx
-    .selectDistinctOn([users.email], { id: users.id })
+  company?: CompanyRow,
+): Promise<string[]> {
+  const removed = await tx
+    .selectDistinctOn([users.email], { id: users.id, email: users.email })
     .from(users)
     .where(and(inPlace(users, place, emails), gt(users.restorableUntil, services.clock.now())))
-    .orderBy(users.email, desc(users.deletedAt))
-    .limit(limit);
-  if (candidates.length === 0) return [];
-  const ids = candidates.map(({ id }) => id);
+    .orderBy(users.email, desc(users.deletedAt));
+  if (removed.length === 0) return [];
+  const restored = removed.slice(0, await freeSeats(tx, place.role, company));
+  const ids = restored.map(({ id }) => id);
+  const addresses = restored.map(({ email }) => email);
   await endSignInsOf(tx, services, ids);
-  return tx
+  await tx
     .update(users)
     .set({ deletedAt: null, restorableUntil: null })
-    .where(isAnyOf(users.id, ids))
-    .returning();
+    .where(isAnyOf(users.id, ids));
+  await revokeInvitations(tx, place, addresses);
+  return addresses;
 }
 
 /** Closes a suspended company's sockets. Its sign-ins are kept, and refused while it lasts. */

@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { CODE_LENGTH } from '@respite/core/accounts/invitation-code';
 import { batchesOf, type Db, isAnyOf } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { inPlace, type Place, restoreAccounts } from './closing';
 import { invitationMail, restoredMail } from './mails';
-import { type CompanyRow, lockCompany, seatsUsed } from './seats';
+import { lockCompany } from './seats';
 import { randomCode } from './secrets';
 import { invitations, users } from './tables';
 
@@ -34,7 +34,7 @@ export async function assignTeams(tx: Db, place: Place, people: Invitee[]): Prom
   }
 }
 
-/** Each person's code: a pending one, extended, or else a new one. */
+/** Each person's code: a pending one, extended, or a new one in place of any that expired. */
 async function codesFor(
   tx: Db,
   now: Date,
@@ -42,13 +42,13 @@ async function codesFor(
   people: Invitee[],
 ): Promise<Map<string, string>> {
   const expiresAt = addDays(now, VALID_DAYS);
-  const stillGood = and(eq(invitations.status, 'pending'), gt(invitations.expiresAt, now));
+  const pending = and(
+    inPlace(invitations, place, emailsOf(people)),
+    eq(invitations.status, 'pending'),
+  );
+  await tx.delete(invitations).where(and(pending, lte(invitations.expiresAt, now)));
   const issued = { email: invitations.email, code: invitations.code };
-  const extended = await tx
-    .update(invitations)
-    .set({ expiresAt })
-    .where(and(inPlace(invitations, place, emailsOf(people)), stillGood))
-    .returning(issued);
+  const extended = await tx.update(invitations).set({ expiresAt }).where(pending).returning(issued);
   const codes = new Map(extended.map(({ email, code }) => [email, code]));
   // Goes round again only for a random code that already exists.
   while (codes.size < people.length) {
@@ -68,65 +68,58 @@ async function codesFor(
   return codes;
 }
 
-async function withoutAccount(tx: Db, people: Invitee[]): Promise<Invitee[]> {
+/** Those of `people` with no account here, each with whether they have one somewhere else. */
+async function newTo(
+  tx: Db,
+  { role, companyId }: Place,
+  people: Invitee[],
+): Promise<(Invitee & { taken: boolean })[]> {
   const live = await tx
-    .select({ email: users.email })
+    .select({ email: users.email, role: users.role, companyId: users.companyId })
     .from(users)
     .where(and(isAnyOf(users.email, emailsOf(people)), isNull(users.deletedAt)));
-  const taken = new Set(emailsOf(live));
-  return people.filter(({ email }) => !taken.has(email));
-}
-
-async function freeSeats(tx: Db, role: Place['role'], company?: CompanyRow): Promise<number> {
-  if (!company || role !== 'member') return Number.MAX_SAFE_INTEGER;
-  return Math.max(0, company.seatLimit - (await seatsUsed(tx, company.id)));
+  const isHere = new Map(
+    live.map((user) => [user.email, user.role === role && user.companyId === companyId]),
+  );
+  return people
+    .filter(({ email }) => !isHere.get(email))
+    .map((person) => ({ ...person, taken: isHere.has(person.email) }));
 }
 
 /**
- * Invites people, or invites them again. Someone with a live account gets no mail. Someone removed
- * in the last 14 days gets their account back if a seat is free. Returns each mailed address's row
- * in `mails`, which therefore shows who has an account and must not reach an employer as it is.
+ * Invites people, or invites them again. Someone who has joined this place gets no mail, and someone
+ * removed from it in the last 14 days gets their account back if a seat is free. An account anywhere
+ * else changes only the mail's words, so that whoever invites cannot learn of it.
+ *
+ * Returns each mailed address's row in `mails`. Unless these are first invitations, that shows who
+ * has joined: it must not reach an employer, and the mail must not be `listed` for the operator.
  */
 export async function invite(
   tx: Db,
   services: Services,
   place: Place,
   people: Invitee[],
+  { listed } = { listed: true },
 ): Promise<Map<string, string>> {
+  const mailIds = new Map<string, string>();
+  if (people.length === 0) return mailIds;
   const { publicUrl, clock, mail } = services;
   const company = place.companyId ? await lockCompany(tx, place.companyId) : undefined;
-  const outside = await withoutAccount(tx, people);
-  const seats = await freeSeats(tx, place.role, company);
-  const restored = new Set(
-    emailsOf(await restoreAccounts(tx, services, place, emailsOf(outside), seats)),
-  );
-  await assignTeams(
-    tx,
-    place,
-    outside.filter(({ email }) => restored.has(email)),
-  );
+  const outside = await newTo(tx, place, people);
+  const restorable = emailsOf(outside.filter(({ taken }) => !taken));
+  const restored = new Set(await restoreAccounts(tx, services, place, restorable, company));
 
-  const mailIds = new Map<string, string>();
+  const offer = { role: place.role, company: company?.name, days: VALID_DAYS };
   for (const batch of batchesOf(outside)) {
-    const codes = await codesFor(
-      tx,
-      clock.now(),
-      place,
-      batch.filter(({ email }) => !restored.has(email)),
-    );
-    const mails = batch.map(({ email: to }) => {
+    const invited = batch.filter(({ email }) => !restored.has(email));
+    const codes = await codesFor(tx, clock.now(), place, invited);
+    const mails = batch.map(({ email: to, taken }) => {
       const code = codes.get(to);
       return code
-        ? invitationMail(publicUrl, {
-            to,
-            code,
-            role: place.role,
-            company: company?.name,
-            days: VALID_DAYS,
-          })
+        ? invitationMail(publicUrl, { ...offer, to, code, taken })
         : restoredMail(publicUrl, to);
     });
-    const ids = await mail.send(tx, mails, { listed: true });
+    const ids = await mail.send(tx, mails, { listed });
     batch.forEach(({ email }, index) => mailIds.set(email, ids[index] ?? ''));
   }
   return mailIds;

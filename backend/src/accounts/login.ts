@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { SignedIn } from '@respite/core/accounts/auth-api';
 import { ApiError } from '@respite/core/api/error';
 import type { Db } from '../infra/database/db';
@@ -21,14 +21,15 @@ export async function liveUser(db: Db, email: string): Promise<UserRow | undefin
   return user;
 }
 
-async function removedUser(db: Db, email: string): Promise<UserRow | undefined> {
+/** The live account, or else the latest removed one, in one query whether or not there is any. */
+async function claimedUser(db: Db, email: string): Promise<UserRow | undefined> {
   const [user] = await db
     .select()
     .from(users)
     .where(
-      and(eq(users.email, email), isNotNull(users.deletedAt), isNotNull(users.restorableUntil)),
+      and(eq(users.email, email), or(isNull(users.deletedAt), isNotNull(users.restorableUntil))),
     )
-    .orderBy(desc(users.deletedAt))
+    .orderBy(sql`${users.deletedAt} desc nulls first`)
     .limit(1);
   return user;
 }
@@ -40,7 +41,7 @@ export async function login(
 ): Promise<SignedIn> {
   const { db } = services;
   const user = await limitGuesses(services, { secret: 'password', email, address }, async () => {
-    const found = (await liveUser(db, email)) ?? (await removedUser(db, email));
+    const found = await claimedUser(db, email);
     return (await passwordMatches(found?.passwordHash, password)) && found;
   });
   if (!user) throw wrongCredentials();

@@ -25,15 +25,20 @@ interface Invited {
   role: Role;
   company: string | undefined;
   days: number;
+  /** The address has an account at another company, or in another role. */
+  taken: boolean;
 }
+
+const ONE_ACCOUNT =
+  'This address already has a Respite account, and can hold only one. To accept, delete that account first, or ask for an invitation to another address. Whoever invited you has not been told.';
 
 export const invitationMail = (
   publicUrl: string,
-  { to, code, role, company, days }: Invited,
+  { to, code, role, company, days, taken }: Invited,
 ): Mail => ({
   to,
   subject: 'Your invitation to Respite',
-  paragraphs: welcomeFor(role, company),
+  paragraphs: [...welcomeFor(role, company), ...(taken ? [ONE_ACCOUNT] : [])],
   action: { label: 'Accept the invitation', url: `${publicUrl}/invite/${code}` },
   code,
   footnote: `You can also type this code into the app. It works once, for ${to}, within ${days} days.`,

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { addMinutes } from 'date-fns';
 import { ApiError } from '@respite/core/api/error';
 import type { Account } from '../infra/account';
@@ -17,6 +18,8 @@ import { endSignInsOf } from './sign-ins';
 import type { UserRow } from './tables';
 
 const RESET_MINUTES = 30;
+/** Well above the time that queueing the mail takes. */
+const RESET_ANSWER_MS = 200;
 
 /** A wrong password here is bad input, not a 401, which would sign the app out. */
 export async function confirmPassword(
@@ -46,8 +49,7 @@ export async function changePassword(
   });
 }
 
-/** Answers alike whether or not the address has an account. */
-export async function requestReset(services: Services, email: string): Promise<void> {
+async function mailResetLink(services: Services, email: string): Promise<void> {
   const { db, clock, limits, mail, publicUrl } = services;
   const user = await liveUser(db, email);
   if (!user || !(await limits.take(MAILED_LINKS, user.id))) return;
@@ -62,6 +64,11 @@ export async function requestReset(services: Services, email: string): Promise<v
     });
     await mail.send(tx, [resetMail(publicUrl, sentTo, token, RESET_MINUTES)]);
   });
+}
+
+/** Answers alike, and no sooner, whether or not the address has an account. */
+export async function requestReset(services: Services, email: string): Promise<void> {
+  await Promise.all([setTimeout(RESET_ANSWER_MS), mailResetLink(services, email)]);
 }
 
 export async function confirmReset(

@@ -1,10 +1,6 @@
-import { subDays } from 'date-fns';
-import { and, eq, isNotNull, isNull, lte, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, notExists, or } from 'drizzle-orm';
 import type { Services } from '../infra/services';
-import { mails } from '../infra/tables';
 import { invitations, mailedTokens, refreshTokens, signIns, users } from './tables';
-
-const FAILED_MAIL_DAYS = 14;
 
 /** Deletes every account that was deleted by its owner, or removed and not restored in time. */
 export async function purgeAccounts(services: Services): Promise<void> {
@@ -30,7 +26,7 @@ export async function purgeAccounts(services: Services): Promise<void> {
   }
 }
 
-/** Forgets the tokens, invitations and failed mail that nobody can use any more. */
+/** Forgets the tokens and invitations that nobody can use any more. */
 export async function purgeExpired({ db, clock }: Services): Promise<void> {
   const now = clock.now();
   await db.delete(mailedTokens).where(lte(mailedTokens.expiresAt, now));
@@ -40,10 +36,5 @@ export async function purgeExpired({ db, clock }: Services): Promise<void> {
     .where(
       notExists(db.select().from(refreshTokens).where(eq(refreshTokens.signInId, signIns.id))),
     );
-  await db
-    .delete(invitations)
-    .where(and(ne(invitations.status, 'used'), lte(invitations.expiresAt, now)));
-  await db
-    .delete(mails)
-    .where(and(eq(mails.status, 'failed'), lte(mails.createdAt, subDays(now, FAILED_MAIL_DAYS))));
+  await db.delete(invitations).where(eq(invitations.status, 'revoked'));
 }

@@ -2,6 +2,7 @@ import { hoursToMilliseconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { authApi } from '@respite/core/accounts/auth-api';
+import { closeAccount } from '../test/lifecycle';
 import { serverForSuite } from '../test/suite';
 import { removeAccounts } from './closing';
 import { companies, invitations, users } from './tables';
@@ -112,6 +113,15 @@ describe('an invitation', () => {
     for (let time = 0; time < 10; time += 1) await check({ ...claim, code: 'ABCD2345' });
     await expect(check(claim)).rejects.toMatchObject({ status: 429 });
     expect(await check(await server.addInvitation())).toMatchObject({ valid: true });
+  });
+
+  test('to an address with an account elsewhere says so, and works once that account is gone', async () => {
+    const member = await server.addAccount('member');
+    const claim = await server.addInvitation({ email: member.email });
+    expect((await server.mailTo(member.email))[0].text).toContain('already has a Respite account');
+    expect(await check(claim)).toEqual({ valid: false, reason: 'invalid' });
+    await closeAccount(member);
+    expect((await register(claim)).status).toBe(201);
   });
 
   test('shows a company name as text in its mail', async () => {

@@ -9,7 +9,7 @@ import { knownZone } from '../infra/zones';
 import { limitGuesses } from './guessing';
 import { profileOf } from './profile';
 import { companyUnavailable } from './refusals';
-import { type CompanyRow, lockCompany, seatsUsed } from './seats';
+import { type CompanyRow, freeSeats, lockCompany } from './seats';
 import { hashPassword } from './secrets';
 import { beginSignIn } from './sign-ins';
 import { companies, invitations, users } from './tables';
@@ -53,9 +53,7 @@ function match(services: Services, claim: Claim, address: string): Promise<Match
 }
 
 async function hasRoom(db: Db, { role, company }: Match): Promise<boolean> {
-  if (!company) return true;
-  if (company.status === 'suspended') return false;
-  return role !== 'member' || (await seatsUsed(db, company.id)) < company.seatLimit;
+  return company?.status !== 'suspended' && (await freeSeats(db, role, company)) > 0;
 }
 
 export async function checkInvitation(

@@ -1,9 +1,10 @@
 import { authApi } from '@respite/core/accounts/auth-api';
 import { meApi } from '@respite/core/accounts/me-api';
 import type { Route } from '../infra/http/route';
+import { sendBytes } from '../infra/http/send-bytes';
 import type { Services } from '../infra/services';
 import { deleteAccount } from './closing';
-import { exportLink, exportOf } from './export';
+import { exportedVoice, exportLink, exportOf } from './export';
 import { login } from './login';
 import { changePassword, confirmPassword, confirmReset, requestReset } from './passwords';
 import { offerPrivateEmail, verifyPrivateEmail } from './private-email';
@@ -54,5 +55,10 @@ export function accountRoutes(route: Route, services: Services): void {
       .type('application/json')
       .header('content-disposition', 'attachment; filename="respite-data.json"')
       .send(json);
+  });
+  route(meApi.exportVoice, async ({ params, reply }) => {
+    const clip = await exportedVoice(services, params);
+    const name = `voice-${params.messageId}.${clip.type === 'audio/wav' ? 'wav' : 'm4a'}`;
+    await sendBytes(reply.header('content-disposition', `attachment; filename="${name}"`), clip);
   });
 }

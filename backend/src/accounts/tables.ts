@@ -57,6 +57,7 @@ export const users = pgTable(
   (table) => [
     uniqueIndex('users_live_email').on(table.email).where(isNull(table.deletedAt)),
     index('users_live_by_company').on(table.companyId, table.role).where(isNull(table.deletedAt)),
+    index('users_by_email').on(table.email),
     index('users_by_team').on(table.teamId),
     index('users_staff').on(table.role).where(isNull(table.companyId)),
     index('users_closed')
@@ -65,7 +66,10 @@ export const users = pgTable(
   ],
 );
 
-/** An invitation is expired when it is still pending after `expiresAt`. */
+/**
+ * An invitation is expired when it is still pending after `expiresAt`. It is then kept, since it
+ * is what marks a person as due a reminder: someone who joined and deleted their account has none.
+ */
 export const invitations = pgTable(
   'invitations',
   {

@@ -6,6 +6,7 @@ import { companies, users } from '../accounts/tables';
 import type { Account } from '../infra/account';
 import type { Db } from '../infra/database/db';
 import type { Services } from '../infra/services';
+import { roster } from '../roster/tables';
 import { auditEntries } from './tables';
 
 const PAGE_SIZE = 100;
@@ -13,17 +14,19 @@ const KEPT_YEARS = 2;
 
 /**
  * Records a change in the transaction that makes it. A company's admins read `action`, so it must
- * not depend on who has an account.
+ * not depend on who has an account. It names no employee: `personId` does that.
  */
 export async function recordAction(
   tx: Db,
   { clock }: Services,
   account: Account,
   action: string,
-  companyId = account.companyId,
+  about: { companyId?: string; personId?: string } = {},
 ): Promise<void> {
   const actor = sql`(select ${users.email} from ${users} where ${users.id} = ${account.id})`;
-  await tx.insert(auditEntries).values({ at: clock.now(), actor, companyId, action });
+  await tx
+    .insert(auditEntries)
+    .values({ at: clock.now(), actor, companyId: account.companyId, action, ...about });
 }
 
 export async function listActions(
@@ -33,9 +36,10 @@ export async function listActions(
 ): Promise<z.output<typeof auditApi.list.reply>> {
   const { id, at, actor, action } = auditEntries;
   const rows = await db
-    .select({ id, at, actor, action, companyName: companies.name })
+    .select({ id, at, actor, action, companyName: companies.name, person: roster.email })
     .from(auditEntries)
     .leftJoin(companies, eq(companies.id, auditEntries.companyId))
+    .leftJoin(roster, companyId ? eq(roster.id, auditEntries.personId) : sql`false`)
     .where(
       and(
         companyId ? eq(auditEntries.companyId, companyId) : undefined,

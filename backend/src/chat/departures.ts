@@ -37,6 +37,7 @@ export async function eraseChats(tx: Db, userId: string, services: Services): Pr
 export async function exportChats(
   { db, vault }: Services,
   memberId: string,
+  voiceLink: (messageId: string) => string,
 ): Promise<Record<string, unknown>> {
   const rows = await db
     .select({ row: messages })
@@ -48,7 +49,8 @@ export async function exportChats(
     messages: rows.map(({ row }) => {
       const { conversationId, kind, body, durationSec, createdAt } = opened(vault, row);
       const from = row.senderId === memberId ? 'me' : 'therapist';
-      return { conversationId, from, kind, body, durationSec, createdAt };
+      const audioUrl = kind === 'voice' ? voiceLink(row.id) : undefined;
+      return { conversationId, from, kind, body, audioUrl, durationSec, createdAt };
     }),
   };
 }

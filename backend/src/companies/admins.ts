@@ -4,6 +4,7 @@ import { ApiError } from '@respite/core/api/error';
 import type { companyApi } from '@respite/core/companies/company-api';
 import { removeAccounts } from '../accounts/closing';
 import { invite } from '../accounts/invite';
+import { lockCompany } from '../accounts/seats';
 import { users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';
@@ -12,7 +13,7 @@ import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { listedIn } from '../roster/list';
 import { roster } from '../roster/tables';
-import { lockCompany, visibleId } from './access';
+import { visibleId } from './access';
 import { companyAdmins } from './tables';
 
 type Admin = z.output<typeof companyApi.admins.reply>['items'][number];
@@ -56,7 +57,7 @@ export async function nameAdmin(
     .values({ companyId, email, invitedAt: services.clock.now() })
     .onConflictDoNothing();
   await invite(tx, services, { role: 'admin', companyId }, [{ email }]);
-  await recordAction(tx, services, account, `Invited ${email} as an admin`, companyId);
+  await recordAction(tx, services, account, `Invited ${email} as an admin`, { companyId });
 }
 
 export async function inviteAdmin(
@@ -91,6 +92,8 @@ export async function removeAdmin(
       throw new ApiError(409, 'own_account', 'Another admin has to remove you.');
     await tx.delete(companyAdmins).where(eq(companyAdmins.id, adminId));
     await removeAccounts(tx, services, { companyId: id, role: 'admin' }, [admin.email]);
-    await recordAction(tx, services, account, `Removed the admin ${admin.email}`, id);
+    await recordAction(tx, services, account, `Removed the admin ${admin.email}`, {
+      companyId: id,
+    });
   });
 }

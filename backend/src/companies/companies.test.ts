@@ -1,11 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { authApi } from '@respite/core/accounts/auth-api';
 import { meApi } from '@respite/core/accounts/me-api';
 import { auditApi } from '@respite/core/audit/audit-api';
 import { companyApi } from '@respite/core/companies/company-api';
-import { staffApi } from '@respite/core/companies/staff-api';
-import { DAY, useEmployers } from './test/employers';
+import { staffApi, type StaffRole } from '@respite/core/companies/staff-api';
+import { DAY, PASSWORD, useEmployers } from './test/employers';
 
-const world = useEmployers();
+const world = useEmployers({ now: '2027-02-03T12:00Z' });
 
 test('suspension refuses the next request, reactivation keeps the sign-in, and both are logged', async () => {
   const firm = await world.openCompany(40);
@@ -58,6 +59,18 @@ test('seats used are Monday’s, rounded down to fives, and hold still through r
   expect((await read()).seatsUsed).toBe(5);
 });
 
+test('Monday’s seats include someone who is purged before anyone reads them', async () => {
+  const firm = await world.openCompany();
+  await firm.list([...'abcde']);
+  for (const name of 'abcd') await world.join(firm.at(name));
+  const last = await world.join(firm.at('e'));
+  world.advance(7 * DAY);
+  await world.runJobs();
+  await last.call(meApi.delete, { body: { password: PASSWORD } });
+  await world.runJobs();
+  expect((await firm.admin.call(companyApi.get, { params: { id: firm.id } })).seatsUsed).toBe(5);
+});
+
 describe('a second admin', () => {
   test('joins as an admin even when imported meanwhile, and can remove the first but not themselves', async () => {
     const firm = await world.openCompany();
@@ -91,6 +104,7 @@ test('staff are invited, listed and removed', async () => {
     { email: 'b@staff.test', role: 'therapist', status: 'invited' },
   ]);
   world.advance(15 * DAY);
+  await world.runJobs();
   expect((await statuses())[1]?.status).toBe('expired');
 
   for (const { id } of await statuses()) await operator.call(staffApi.remove, { params: { id } });
@@ -99,6 +113,19 @@ test('staff are invited, listed and removed', async () => {
   await expect(
     operator.call(staffApi.remove, { params: { id: operator.user.id } }),
   ).rejects.toMatchObject({ status: 409 });
+});
+
+test('inviting staff in another role withdraws the first code, and is refused once they have joined', async () => {
+  const email = 'c@staff.test';
+  const inviteAs = (role: StaffRole) =>
+    world.operator.call(staffApi.invite, { body: { email, role } });
+  await inviteAs('operator');
+  await inviteAs('editor');
+  const [code = ''] = await world.codesSentTo(email);
+  const check = await world.operator.call(authApi.checkInvitation, { body: { code, email } });
+  expect(check).toEqual({ valid: false, reason: 'invalid' });
+  expect((await world.join(email)).user.role).toBe('editor');
+  await expect(inviteAs('operator')).rejects.toMatchObject({ status: 409, field: 'email' });
 });
 
 test('a member cannot be removed as staff', async () => {

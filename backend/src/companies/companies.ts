@@ -1,49 +1,25 @@
-import { tz } from '@date-fns/tz';
-import { format, startOfISOWeek } from 'date-fns';
-import { and, eq, gte, isNull, lt, notExists, or, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Company, companyApi } from '@respite/core/companies/company-api';
 import { endAccess } from '../accounts/closing';
-import { companies, users } from '../accounts/tables';
+import { lockCompany } from '../accounts/seats';
+import { companies } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';
 import { afterCommit, only } from '../infra/database/db';
-import type { Services } from '../infra/services';
-import { lockCompany, visibleId } from './access';
-import { nameAdmin } from './admins';
-import { seatCounts } from './tables';
 import { notFound } from '../infra/errors';
+import type { Services } from '../infra/services';
+import { visibleId } from './access';
+import { nameAdmin } from './admins';
+import { countSeats } from './seat-counts';
+import { seatCounts } from './tables';
 
-const SEAT_STEP = 5;
-
-/** All companies or one, with seats as they stood when Monday began in UTC. */
-export async function listCompanies({ db, clock }: Services, id?: string): Promise<Company[]> {
-  const weekStart = new Date(+startOfISOWeek(clock.now(), { in: tz('UTC') }));
-  const monday = format(weekStart, 'yyyy-MM-dd', { in: tz('UTC') });
+/** All companies, or one. */
+export async function listCompanies(services: Services, id?: string): Promise<Company[]> {
   const chosen = id ? eq(companies.id, id) : undefined;
-  const thisWeeks = and(eq(seatCounts.companyId, companies.id), gte(seatCounts.monday, monday));
-  const members = db.$count(
-    users,
-    and(
-      eq(users.companyId, companies.id),
-      eq(users.role, 'member'),
-      lt(users.createdAt, weekStart),
-      or(isNull(users.deletedAt), gte(users.deletedAt, weekStart)),
-    ),
-  );
-  await db
-    .insert(seatCounts)
-    .select(
-      sql`select ${companies.id}, ${monday}::date, ${members} / ${SEAT_STEP}::int * ${SEAT_STEP}::int from ${companies}
-        where ${and(chosen, notExists(db.select().from(seatCounts).where(thisWeeks)))} order by 1`,
-    )
-    .onConflictDoUpdate({
-      target: seatCounts.companyId,
-      set: { monday, used: sql`excluded.used` },
-      setWhere: lt(seatCounts.monday, monday),
-    });
+  await countSeats(services, chosen);
   const { name, seatLimit, status } = companies;
-  return db
+  return services.db
     .select({
       id: companies.id,
       name,
@@ -53,7 +29,7 @@ export async function listCompanies({ db, clock }: Services, id?: string): Promi
       seatsAsOf: seatCounts.monday,
     })
     .from(companies)
-    .innerJoin(seatCounts, thisWeeks)
+    .innerJoin(seatCounts, eq(seatCounts.companyId, companies.id))
     .where(chosen)
     .orderBy(sql`lower(${name})`, companies.id);
 }
@@ -80,13 +56,9 @@ export async function createCompany(
         .values({ name, seatLimit, createdAt: services.clock.now() })
         .returning(),
     );
-    await recordAction(
-      tx,
-      services,
-      account,
-      `Created the company with ${seatLimit} seats`,
-      company.id,
-    );
+    await recordAction(tx, services, account, `Created the company with ${seatLimit} seats`, {
+      companyId: company.id,
+    });
     await nameAdmin(tx, services, account, company.id, adminEmail);
     return company.id;
   });
@@ -109,7 +81,8 @@ export async function updateCompany(
       status !== before.status &&
         `${status === 'active' ? 'Reactivated' : 'Suspended'} the company`,
     ];
-    for (const action of actions) if (action) await recordAction(tx, services, account, action, id);
+    for (const action of actions)
+      if (action) await recordAction(tx, services, account, action, { companyId: id });
     if (status === 'suspended') {
       endAccess(tx, services, id);
       afterCommit(tx, () => services.jobs.hasten('booking-suspensions'));

@@ -3,6 +3,7 @@ import { staffApi } from '@respite/core/companies/staff-api';
 import type { Subject } from '../infra/subject';
 import { inviteAdmin, listAdmins, removeAdmin } from './admins';
 import { createCompany, getCompany, listCompanies, updateCompany } from './companies';
+import { countSeats } from './seat-counts';
 import { inviteStaff, listFailedMail, listStaff, removeStaff } from './staff';
 import { companyAdmins } from './tables';
 
@@ -25,6 +26,8 @@ export const companies: Subject = {
     route(staffApi.remove, ({ account, params }) => removeStaff(services, account, params.id));
     route(staffApi.failedMail, () => listFailedMail(services));
   },
+
+  jobs: [{ name: 'seat-counts', cron: '0 0 * * 1', run: countSeats }],
 
   async demo({ db, clock }, { companyId, accounts }) {
     const admin = { companyId, email: accounts.admin.email, invitedAt: clock.now() };

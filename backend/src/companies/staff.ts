@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { ApiError } from '@respite/core/api/error';
 import {
@@ -7,7 +7,7 @@ import {
   type StaffMember,
   type StaffRole,
 } from '@respite/core/companies/staff-api';
-import { removeAccounts } from '../accounts/closing';
+import { removeAccounts, revokeInvitations } from '../accounts/closing';
 import { invite } from '../accounts/invite';
 import { invitations, users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
@@ -28,9 +28,7 @@ export async function listStaff({ db, clock }: Services): Promise<StaffMember[]>
     .from(invitations)
     .where(and(inArray(invitations.role, STAFF_ROLES), eq(invitations.status, 'pending')));
   const byAddress = new Map<string, StaffMember>();
-  for (const { id, email, role, expiresAt } of invited.toSorted(
-    (a, b) => +a.expiresAt - +b.expiresAt,
-  )) {
+  for (const { id, email, role, expiresAt } of invited) {
     const status = expiresAt > clock.now() ? 'invited' : 'expired';
     byAddress.set(email, { id, email, role: role as StaffRole, firstName: null, status });
   }
@@ -45,7 +43,15 @@ export async function inviteStaff(
   account: Account,
   { email, role }: z.output<typeof staffApi.invite.body>,
 ): Promise<void> {
+  const listed = (await listStaff(services)).find((person) => person.email === email);
+  const earlier = listed?.role === role ? undefined : listed;
+  if (earlier?.status === 'active') {
+    const message = `This person is on the staff as ${earlier.role}. Remove them first.`;
+    throw new ApiError(409, 'on_staff', message, 'email');
+  }
   await services.db.transaction(async (tx) => {
+    // The list shows one role for each address, so a code for another must not stay usable.
+    if (earlier) await revokeInvitations(tx, { role: earlier.role, companyId: null }, [email]);
     await invite(tx, services, { role, companyId: null }, [{ email }]);
     await recordAction(tx, services, account, `Invited ${email} as ${role}`);
   });
@@ -68,10 +74,19 @@ export async function listFailedMail({
 }: Services): Promise<z.output<typeof staffApi.failedMail.reply>> {
   const { id, recipient, error, status, createdAt } = mails;
   const rows = await db
-    .select({ id, to: recipient, error, status, createdAt })
+    .select({ id, to: sql<string>`${recipient}`, error, status, createdAt })
     .from(mails)
-    .where(isNotNull(error))
+    .where(and(isNotNull(error), isNotNull(recipient)))
     .orderBy(desc(createdAt))
     .limit(FAILED_MAIL_SHOWN);
-  return { items: rows.map((row) => ({ ...row, retrying: row.status === 'queued' })) };
+  const others = await db
+    .selectDistinct({ reason: sql<string>`${error}` })
+    .from(mails)
+    .where(and(isNotNull(error), isNull(recipient)))
+    .orderBy(error)
+    .limit(FAILED_MAIL_SHOWN);
+  return {
+    items: rows.map((row) => ({ ...row, retrying: row.status === 'queued' })),
+    otherReasons: others.map(({ reason }) => reason),
+  };
 }

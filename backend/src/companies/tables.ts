@@ -2,7 +2,7 @@ import { date, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { companies } from '../accounts/tables';
 import { instant, primaryId } from '../infra/database/columns';
 
-/** Whom a company named as admin. Invitations cannot say: none goes to an address with an account. */
+/** Whom a company named as admin. Invitations cannot say: a used one is purged with its account. */
 export const companyAdmins = pgTable(
   'company_admins',
   {

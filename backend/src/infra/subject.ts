@@ -48,5 +48,9 @@ export interface Subject {
   /** The member starts Support afresh: cancel any booking, and erase their care. */
   eraseCare?: (tx: Db, memberId: string, services: Services) => Promise<void>;
   /** This subject's sections of "Download my data". */
-  exportData?: (services: Services, memberId: string) => Promise<Record<string, unknown>>;
+  exportData?: (
+    services: Services,
+    memberId: string,
+    voiceLink: (messageId: string) => string,
+  ) => Promise<Record<string, unknown>>;
 }

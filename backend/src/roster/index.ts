@@ -3,14 +3,15 @@ import { companyOf } from '../companies/access';
 import type { Subject } from '../infra/subject';
 import { listRoster, summariseRoster } from './list';
 import { previewRoster } from './preview';
-import { forgetRemoved, removePeople, removePerson } from './removal';
+import { removePeople, removePerson } from './removal';
+import { forgetRemoved, forgetUnsentMail } from './retention';
 import { saveRoster } from './save';
-import { remind, resend, startResending } from './sending';
+import { remind, resend, resendQueue } from './sending';
 import { roster as rosterTable } from './tables';
 import { renameTeam } from './teams';
 
 export const roster: Subject = {
-  start: startResending,
+  start: async (services) => void (await resendQueue(services)),
 
   routes(route, services) {
     route(rosterApi.list, ({ account, query }) => listRoster(services, companyOf(account), query));
@@ -30,7 +31,10 @@ export const roster: Subject = {
     );
   },
 
-  jobs: [{ name: 'roster-retention', cron: '10 3 * * *', run: forgetRemoved }],
+  jobs: [
+    { name: 'roster-retention', cron: '10 * * * *', run: forgetRemoved },
+    { name: 'unsent-mail-retention', cron: '15 3 * * *', run: forgetUnsentMail },
+  ],
 
   async demo({ db, clock }, { isNew, companyId, accounts, colleagues }) {
     const people = [accounts.member, ...colleagues].map(({ email, teamId }) => ({

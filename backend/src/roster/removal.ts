@@ -1,9 +1,9 @@
-import { subDays } from 'date-fns';
-import { and, inArray, lt } from 'drizzle-orm';
-import { needsTypedCount, RESTORE_DAYS } from '@respite/core/roster/limits';
+import { and, inArray } from 'drizzle-orm';
+import { needsTypedCount } from '@respite/core/roster/limits';
 import { removeAccounts } from '../accounts/closing';
+import { lockCompany } from '../accounts/seats';
 import { recordAction } from '../audit/log';
-import { companyOf, lockCompany } from '../companies/access';
+import { companyOf } from '../companies/access';
 import type { Account } from '../infra/account';
 import { batchesOf } from '../infra/database/db';
 import { badInput, notFound } from '../infra/errors';
@@ -34,14 +34,15 @@ export async function removePeople(
         .update(roster)
         .set({ removedAt: services.clock.now() })
         .where(and(listedIn(companyId), inArray(roster.id, batch)))
-        .returning({ email: roster.email });
+        .returning({ id: roster.id, email: roster.email });
       const emails = people.map(({ email }) => email);
       await removeAccounts(tx, services, { companyId, role: 'member' }, emails);
-      removed.push(...emails);
+      removed.push(...people.map(({ id }) => id));
     }
     if (removed.length > 0) {
-      const who = removed.length > 1 ? `${removed.length} people` : removed[0];
-      await recordAction(tx, services, account, `Removed ${who} from the roster`);
+      const [who, personId] =
+        removed.length > 1 ? [`${removed.length} people`] : ['a person', removed[0]];
+      await recordAction(tx, services, account, `Removed ${who} from the roster`, { personId });
     }
     return removed.length;
   });
@@ -53,8 +54,4 @@ export async function removePerson(
   id: string,
 ): Promise<void> {
   if ((await removePeople(services, account, [id], 1)) === 0) throw notFound('That person');
-}
-
-export async function forgetRemoved({ db, clock }: Services): Promise<void> {
-  await db.delete(roster).where(lt(roster.removedAt, subDays(clock.now(), RESTORE_DAYS + 1)));
 }

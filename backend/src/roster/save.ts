@@ -1,9 +1,10 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Person } from '@respite/core/roster/roster-api';
-import { invitations, users } from '../accounts/tables';
+import { assignTeams } from '../accounts/invite';
+import { lockCompany } from '../accounts/seats';
 import { recordAction } from '../audit/log';
-import { companyOf, lockCompany } from '../companies/access';
+import { companyOf } from '../companies/access';
 import type { Account } from '../infra/account';
 import { batchesOf, type Db } from '../infra/database/db';
 import type { Services } from '../infra/services';
@@ -18,19 +19,6 @@ interface Changes {
   moved: number;
 }
 
-/** Accounts and open invitations take the team that the roster gives them. */
-async function passOnTeams(tx: Db, companyId: string, emails: string[]): Promise<void> {
-  for (const table of [users, invitations]) {
-    const listed = and(eq(roster.companyId, companyId), eq(roster.email, table.email));
-    await tx
-      .update(table)
-      .set({ teamId: sql`(select ${roster.teamId} from ${roster} where ${listed})` })
-      .where(
-        and(eq(table.companyId, companyId), eq(table.role, 'member'), inArray(table.email, emails)),
-      );
-  }
-}
-
 async function saveBatch(
   tx: Db,
   services: Services,
@@ -39,11 +27,11 @@ async function saveBatch(
   teamIds: Map<string, string>,
 ): Promise<Changes> {
   await lockCompany(tx, companyId);
-  const emailsOf = (some: { email: string }[]): string[] => some.map(({ email }) => email);
+  const emails = people.map(({ email }) => email);
   const known = await tx
     .select()
     .from(roster)
-    .where(and(eq(roster.companyId, companyId), inArray(roster.email, emailsOf(people))));
+    .where(and(eq(roster.companyId, companyId), inArray(roster.email, emails)));
   const knownByEmail = new Map(known.map((entry) => [entry.email, entry]));
 
   const changed = people.flatMap(({ email, team }) => {
@@ -56,7 +44,10 @@ async function saveBatch(
   if (changed.length === 0) return { added: 0, moved: 0 };
 
   const added = changed.filter((person) => person.added);
-  const mailIds = await inviteMembers(tx, services, companyId, added);
+  const firsts = added.filter(({ isFirst }) => isFirst);
+  const returning = added.filter(({ isFirst }) => !isFirst);
+  const mailIds = await inviteMembers(tx, services, companyId, firsts, { listed: true });
+  await inviteMembers(tx, services, companyId, returning, { listed: false });
 
   const invitedAt = services.clock.now();
   await tx
@@ -75,7 +66,7 @@ async function saveBatch(
       set: { teamId: sql`excluded.team_id`, removedAt: null },
     });
   const settled = changed.filter(({ isFirst }) => !isFirst);
-  if (settled.length > 0) await passOnTeams(tx, companyId, emailsOf(settled));
+  await assignTeams(tx, { role: 'member', companyId }, settled);
   return { added: added.length, moved: changed.length - added.length };
 }
 

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { teams } from '../accounts/tables';
+import { lockCompany } from '../accounts/seats';
 import { recordAction } from '../audit/log';
-import { companyOf, lockCompany } from '../companies/access';
+import { companyOf } from '../companies/access';
 import type { Account } from '../infra/account';
 import type { Db } from '../infra/database/db';
 import { badInput, notFound } from '../infra/errors';

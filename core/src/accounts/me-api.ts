@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from '../api/endpoint';
-import { byId, email, instant, timeOfDay, zoneName } from '../api/fields';
+import { byId, email, id, instant, timeOfDay, zoneName } from '../api/fields';
 import { typedCode } from './invitation-code';
 import { firstName, GOALS, newPassword, password, ROLES, user } from './user';
 
@@ -90,5 +90,12 @@ export const meApi = {
     summary: 'Download the data of the sign-in that asked for the link',
     access: 'signed-link',
     params: byId,
+  }),
+  exportVoice: endpoint({
+    method: 'GET',
+    path: '/exports/:id/voice/:messageId',
+    summary: 'Download a voice message, through its link in the export',
+    access: 'signed-link',
+    params: byId.extend({ messageId: id }),
   }),
 };

@@ -21,6 +21,8 @@ export const auditApi = {
         actor: z.string(),
         companyName: z.string().nullable(),
         action: z.string(),
+        /** Whom on the roster it was about. Only for that company's admins, while the row lasts. */
+        person: z.string().nullable(),
       }),
     ),
   }),

@@ -16,8 +16,7 @@ export type StaffMember = Wire<typeof staffMember>;
 
 const failedMail = z.object({
   id,
-  /** Only for invitations: whom any other mail is for would show who has joined. */
-  to: z.string().nullable(),
+  to: z.string(),
   error: z.string().nullable(),
   retrying: z.boolean(),
   createdAt: instant,
@@ -48,8 +47,9 @@ export const staffApi = {
   failedMail: endpoint({
     method: 'GET',
     path: '/mail/failed',
-    summary: 'The latest mail that could not be delivered',
+    summary: 'The latest first invitations that could not be delivered, and why other mail failed',
     access: ['operator'],
-    reply: listOf(failedMail),
+    // The recipient, time or number of resends, resets and notices would show who has joined.
+    reply: listOf(failedMail).extend({ otherReasons: z.array(z.string()) }),
   }),
 };

@@ -7,7 +7,6 @@ import { companyApi } from '@respite/core/companies/company-api';
 import { rosterApi } from '@respite/core/roster/roster-api';
 import { invite } from '../../accounts/invite';
 import { rowsOf } from '../../infra/database/db';
-import { startResending } from '../../roster/sending';
 import { startTestServer, type TestOptions } from '../../test/server';
 
 export const DAY = 24 * 60 * 60 * 1000;
@@ -45,7 +44,6 @@ export interface Caller extends Client {
 async function startEmployers(options?: TestOptions) {
   const server = await startTestServer(options);
   const { url, services, clock } = server;
-  await startResending(services);
   const anyone = createClient({
     serverUrl: url,
     loadTokens: async () => null,
@@ -114,6 +112,7 @@ async function startEmployers(options?: TestOptions) {
     signIn: (email: string) => anyone.call(authApi.login, { body: { email, password: PASSWORD } }),
     now: () => clock.now(),
     advance: (ms: number) => clock.advance(ms),
+    runJobs: server.runJobs,
     stop: () => server.stop(),
   };
 }

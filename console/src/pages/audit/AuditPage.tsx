@@ -36,8 +36,11 @@ export function AuditPage(): ReactNode {
               columns={[
                 {
                   heading: 'Action',
-                  cell: ({ action, actor, companyName }) => (
-                    <Named name={action} notes={[actor, !own && companyName]} />
+                  cell: ({ action, person, actor, companyName }) => (
+                    <Named
+                      name={person ? `${action}: ${person}` : action}
+                      notes={[actor, !own && companyName]}
+                    />
                   ),
                 },
                 {

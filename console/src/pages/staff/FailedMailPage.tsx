@@ -1,3 +1,4 @@
+import { List, Text } from '@mantine/core';
 import { staffApi } from '@respite/core/companies/staff-api';
 import { IconMailCheck } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -12,10 +13,11 @@ import { Page } from '../../components/Page';
 
 export function FailedMailPage(): ReactNode {
   const mails = useApi(staffApi.failedMail);
+  const otherReasons = mails.data?.otherReasons ?? [];
   return (
     <Page
       title="Failed mail"
-      lead="The latest mail that the mail server refused or could not take. What a mail says is never shown."
+      lead="The latest invitations that the mail server refused or could not take."
     >
       <Card>
         <Loaded query={mails}>
@@ -26,8 +28,8 @@ export function FailedMailPage(): ReactNode {
               empty={
                 <Empty
                   icon={IconMailCheck}
-                  title="Nothing has failed"
-                  text="Mail that cannot be delivered is listed here, with the reason."
+                  title="No invitation has failed"
+                  text="One that cannot be delivered is listed here, with the reason."
                 />
               }
               columns={[
@@ -35,7 +37,7 @@ export function FailedMailPage(): ReactNode {
                   heading: 'To',
                   cell: ({ to, error, retrying }) => (
                     <Named
-                      name={to ?? 'Not an invitation, so private'}
+                      name={to}
                       notes={[retrying ? 'Still trying' : 'Refused for good', error]}
                     />
                   ),
@@ -46,6 +48,19 @@ export function FailedMailPage(): ReactNode {
           )}
         </Loaded>
       </Card>
+      {otherReasons.length > 0 && (
+        <Card title="Why other mail failed">
+          <Text c="dimmed" size="sm">
+            Whom a reminder, reset or notice was for stays private, since it would show who has
+            joined.
+          </Text>
+          <List spacing="xs" style={{ overflowWrap: 'anywhere' }}>
+            {otherReasons.map((reason) => (
+              <List.Item key={reason}>{reason}</List.Item>
+            ))}
+          </List>
+        </Card>
+      )}
     </Page>
   );
 }
