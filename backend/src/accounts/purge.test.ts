@@ -8,6 +8,7 @@ import { meApi } from '@respite/core/accounts/me-api';
 import { auditApi } from '@respite/core/audit/audit-api';
 import { rosterApi } from '@respite/core/roster/roster-api';
 import { auditEntries } from '../audit/tables';
+import { assets } from '../catalog/tables';
 import { rawRows } from '../chat/test/stored';
 import { closeAccount } from '../test/lifecycle';
 import { serverForSuite } from '../test/suite';
@@ -23,12 +24,16 @@ async function afterDays(days: number): Promise<void> {
   await server.runJobs();
 }
 
+/** All but the classes' recordings. */
 async function storedFiles(): Promise<string[]> {
   const entries = await readdir(join(settings.DATA_DIR, 'files'), {
     recursive: true,
     withFileTypes: true,
   });
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+  const classes = JSON.stringify(await db.select().from(assets));
+  return entries.flatMap((entry) =>
+    entry.isFile() && !classes.includes(entry.name) ? entry.name : [],
+  );
 }
 
 /** A member with data everywhere, and how often each of her marks is in any table, the job queue's included. */

@@ -70,7 +70,13 @@ export async function activeMember(server: TestServer, therapist: TestAccount) {
   const email = `ondine.${admin.id.slice(0, 8)}@acme.test`;
   await admin.call(rosterApi.save, { body: { people: [{ email, team: 'Red' }] } });
   const { companyId } = admin;
-  const account = await server.addAccount('member', { companyId, email, firstName: 'Ondine' });
+  const teamId = (await admin.call(rosterApi.summary)).teams[0]!.id;
+  const account = await server.addAccount('member', {
+    companyId,
+    teamId,
+    email,
+    firstName: 'Ondine',
+  });
   await server.services.db
     .update(invitations)
     .set({ status: 'used', usedBy: account.id })
