@@ -9,20 +9,16 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { Channel, Notice, Notifications } from './notifications.types';
+import { takingTurns } from './turns';
 
 /** Notifee throws on a time that is past when it gets to it. */
 const MIN_LEAD_MS = 2000;
 
 let listener: ((path: string) => void) | undefined;
 let unopenedPath: string | undefined;
-let lastChange: Promise<unknown> = Promise.resolve();
 
 /** A change takes many native calls, and two changes must not interleave theirs. */
-function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-  const result = lastChange.then(change, change);
-  lastChange = result;
-  return result;
-}
+const inTurn = takingTurns('notifications');
 
 function open(notification: Notification | undefined): void {
   const path = notification?.data?.path;

@@ -6,7 +6,7 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import { reportCrash } from '../device/crashReports';
 import { keychain } from '../device/keychain';
 import { deviceZone } from '../device/locale';
-import { persistor, store, useAppSelector } from '../store';
+import { store, syncState, useAppSelector } from '../store';
 import { signedIn, userChanged } from '../store/account';
 import { api } from './api';
 import { queryClient } from './queryClient';
@@ -62,12 +62,13 @@ async function forgetAccount(): Promise<void> {
 
 export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void> {
   const { account } = store.getState();
-  if (account.user && account.user.id !== user.id) await forgetAccount();
+  // Also after a sign-out, since another tab may have saved something as it closed.
+  if (account.user?.id !== user.id) await forgetAccount();
   // Whoever reset the password may not be the person whose appointments are still cached.
   if (user.careSealed) queryClient.removeQueries();
   await keychain.save(tokens);
-  store.dispatch(signedIn(user));
-  await persistor.flush();
+  // Stored before the tabs show, or a reload in between would lose the sign-in.
+  await syncState(signedIn(user));
 }
 
 /** Ends the sign-in on the server with `end` and, if that works, removes all trace of it here. */

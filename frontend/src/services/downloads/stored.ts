@@ -2,7 +2,7 @@ import type { Cue, Session } from '@respite/core/catalog/entities';
 import { catalogApi } from '@respite/core/catalog/catalog-api';
 import { files } from '../../device/files';
 import type { Transfer } from '../../device/files.types';
-import { persistor, store } from '../../store';
+import { persistor, store, syncState } from '../../store';
 import { type Download, downloadAdded, downloadsRemoved } from '../../store/player';
 import { api } from '../api';
 
@@ -18,6 +18,8 @@ function picturesOf(session: Session): string[] {
 
 /** Deletes the files that belong to no download. None may be running. */
 export async function removeStrayFiles(): Promise<void> {
+  // Another tab may have finished one just now.
+  await syncState();
   const { downloads } = store.getState().player;
   for (const name of await files.names()) {
     if (!downloads[sessionIdOf(name)] || name.endsWith('.part')) await files.remove(name);

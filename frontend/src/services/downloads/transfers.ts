@@ -4,6 +4,7 @@ import { createSignal } from '../../components/signal';
 import { toast } from '../../components/toast';
 import { reportCrash } from '../../device/crashReports';
 import { DiskFullError } from '../../device/files.types';
+import { takingTurns } from '../../device/turns';
 import { store } from '../../store';
 import { downloadOf, removeStored, removeStrayFiles, storeSession } from './stored';
 
@@ -20,9 +21,8 @@ const shown = createSignal<Transfer[]>();
 const publish = (changed: Transfer[]): void => shown.set((transfers = changed));
 
 /** One at a time, in order, so that a program's first class is ready first. */
-let line: Promise<unknown> = Promise.resolve();
-const enqueue = (work: () => Promise<unknown>): Promise<unknown> =>
-  (line = line.then(work).catch(reportCrash));
+const inTurn = takingTurns('downloads');
+const enqueue = (work: () => Promise<unknown>): Promise<unknown> => inTurn(work).catch(reportCrash);
 
 async function run({ session, stop }: Transfer): Promise<void> {
   const update = (change: Partial<Transfer>): void =>
@@ -67,8 +67,10 @@ export function tidyDownloads(): Promise<unknown> {
 
 export async function wipeDownloads(): Promise<void> {
   cancelDownloads(transfers.map(({ session }) => session));
-  await removeStored(Object.keys(store.getState().player.downloads));
-  await tidyDownloads();
+  await enqueue(async () => {
+    await removeStrayFiles();
+    await removeStored(Object.keys(store.getState().player.downloads));
+  });
 }
 
 export function useTransfers(): Transfer[] {

@@ -1,0 +1,8 @@
+import type { Tabs } from './tabs.types';
+
+/** A phone runs one copy of the app. */
+export const tabs: Tabs = {
+  exclusively: (_, work) => work(),
+  tellOthers: () => undefined,
+  onTold: () => undefined,
+};

@@ -1,0 +1,8 @@
+/** The copies of the app that are open at once, and share this device's storage. */
+export interface Tabs {
+  /** Runs `work` while no other copy runs any under the same name. */
+  exclusively: <Result>(name: string, work: () => Promise<Result>) => Promise<Result>;
+  /** Says that the saved state has changed. */
+  tellOthers: () => void;
+  onTold: (listener: () => void) => void;
+}
