@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { meApi } from '@respite/core/accounts/me-api';
+import { catalogApi } from '@respite/core/catalog/catalog-api';
+import { addSession } from '../catalog/test/catalog';
 import { TEST_PASSWORD } from './people';
 import { startTestServer } from './server';
 
@@ -17,11 +19,18 @@ async function addMember(team: string | null) {
   return { member: { ...member.tokens, user: await member.call(meApi.get) }, admin: admin.tokens };
 }
 
+const makers: Record<string, (query: URLSearchParams) => Promise<unknown>> = {
+  '/invitation': () => server.addInvitation(),
+  '/member': (query) => addMember(query.get('team')),
+  async '/session'(query) {
+    const params = { id: (await addSession(server.services, JSON.parse(query.get('as')!))).id };
+    return (await server.addAccount('member')).call(catalogApi.session, { params });
+  },
+};
+
 const people = createServer((request, response) => {
   const { pathname, searchParams } = new URL(request.url!, server.url);
-  const made =
-    pathname === '/invitation' ? server.addInvitation() : addMember(searchParams.get('team'));
-  made.then(
+  makers[pathname]!(searchParams).then(
     (result) => response.end(JSON.stringify(result)),
     (error: unknown) => response.writeHead(500).end(String(error)),
   );

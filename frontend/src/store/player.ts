@@ -3,7 +3,12 @@ import type { Session } from '@respite/core/catalog/entities';
 import type { NewCompletion, Playthrough } from '@respite/core/practice/api';
 
 /** Carries its date and title, so that it can be shown before the server has it. */
-export type QueuedCompletion = NewCompletion & { localDate: string; title: string };
+export interface QueuedCompletion extends NewCompletion {
+  localDate: string;
+  title: string;
+  /** Why the server will not take it. It stays, and counts here, until the member removes it. */
+  refusal?: string;
+}
 
 export interface Download {
   sessionId: string;
@@ -45,10 +50,14 @@ export const playerSlice = createSlice({
       };
     },
     /** One whose minutes rose while it travelled stays. */
-    completionsSent(state, { payload }: PayloadAction<QueuedCompletion[]>) {
+    completionsRemoved(state, { payload }: PayloadAction<QueuedCompletion[]>) {
       state.queue = state.queue.filter(
         (item) => !payload.some((sent) => isSame(sent, item) && sent.minutes === item.minutes),
       );
+    },
+    completionRefused(state, { payload }: PayloadAction<QueuedCompletion>) {
+      const queued = state.queue.find((item) => isSame(item, payload));
+      if (queued) queued.refusal = payload.refusal;
     },
     playthroughSaved(state, { payload: { sessionId, ...playthrough } }: OfSession<Playthrough>) {
       state.playthroughs[sessionId] = { ...playthrough, sent: false };
@@ -72,7 +81,8 @@ export const playerSlice = createSlice({
 
 export const {
   completionQueued,
-  completionsSent,
+  completionsRemoved,
+  completionRefused,
   playthroughSaved,
   playthroughSent,
   downloadAdded,

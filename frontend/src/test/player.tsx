@@ -5,6 +5,7 @@ import { expanded } from '../components/player/expanded';
 import { PlayerHost } from '../components/player/PlayerHost';
 import { startPlayback } from '../services/playback/nowPlaying';
 import type { RootState } from '../store';
+import { STATE_KEY } from '../store/open';
 import { storage } from '../store/storage';
 import { renderPart } from './phone';
 
@@ -42,7 +43,7 @@ export function freezeClock(now: Date): void {
   });
 }
 
-export async function showPlayer(user: User): Promise<void> {
+export async function showPlayer(user?: User): Promise<void> {
   expanded.set(true);
   await renderPart(<PlayerHost />, user);
 }
@@ -64,6 +65,6 @@ export function run(player: Player, seconds: number, silent = false): Promise<vo
   });
 }
 
-export async function savedPlayerState(): Promise<RootState['player']> {
-  return JSON.parse(JSON.parse((await storage.getItem('persist:state'))!).player);
+export async function savedState(): Promise<RootState> {
+  return JSON.parse((await storage.getItem(STATE_KEY))!);
 }

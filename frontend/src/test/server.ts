@@ -1,6 +1,8 @@
 import type { Tokens } from '@respite/core/accounts/auth-api';
 import type { User } from '@respite/core/accounts/user';
 import { type Client, createClient } from '@respite/core/api/client';
+import type { SessionDraft } from '@respite/core/catalog/drafts';
+import type { Session } from '@respite/core/catalog/entities';
 import axios from 'axios';
 
 export { enterAccount as signInAs } from '../services/account';
@@ -19,6 +21,11 @@ export async function inviteEmployee(): Promise<{ code: string; email: string }>
 /** Past onboarding, in a company of their own. */
 export async function newMember(): Promise<Member> {
   return (await people.post('/member')).data.member;
+}
+
+/** A published ten-minute yoga class, unless told otherwise. All tests share one catalog. */
+export async function newSession(changes: Partial<SessionDraft> = {}): Promise<Session> {
+  return (await people.post('/session', null, { params: { as: JSON.stringify(changes) } })).data;
 }
 
 /** A new member who is alone in `team`, and their company's admin. */

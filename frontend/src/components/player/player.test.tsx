@@ -13,7 +13,7 @@ import {
   mountedPlayer,
   openSession,
   run,
-  savedPlayerState,
+  savedState,
   setOnline,
   showPlayer,
 } from '../../test/player';
@@ -29,7 +29,7 @@ const rain = sampleSession('rain', { category: 'sleep', mediaType: 'audio' });
 
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 const queue = () => store.getState().player.queue;
-const queueOnDisk = async () => (await savedPlayerState()).queue;
+const queueOnDisk = async () => (await savedState()).player.queue;
 
 function openDownloaded(session: Session) {
   const { id: sessionId, sizeBytes } = session;

@@ -17,13 +17,15 @@ const SELF_RESUME_WITHIN_MS = 120_000;
 /** Sends what is queued on start, return and reconnection, and keeps trying while any waits. */
 export function usePracticeSync(): void {
   const online = useOnline();
-  const waiting = useAppSelector((state) => state.player.queue.length > 0);
+  const waiting = useAppSelector((state) => state.player.queue.some(({ refusal }) => !refusal));
   useOnForeground(sendPractice);
 
   useEffect(() => onlineManager.subscribe(() => void sendPractice()), []);
 
   useEffect(() => {
     if (!online || !waiting) return;
+    // It may have come from another tab, and sending is what brings this one's progress up to date.
+    void sendPractice();
     const timer = setInterval(sendPractice, RESEND_EVERY_MS);
     return () => clearInterval(timer);
   }, [online, waiting]);

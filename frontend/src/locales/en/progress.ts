@@ -25,6 +25,16 @@ export const progress = {
     days_other: '{{count}} days of practice',
     completion: '{{time}} · {{count}} min',
   },
+  refused: {
+    toast: 'A class couldn’t be added to your account. You’ll find it in Profile.',
+    notice:
+      '“{{title}}” on {{day}} counts on this device, but couldn’t be added to your account. {{reason}}',
+    stillRefused: 'It still can’t be added. It stays on this device.',
+    remove: 'Remove',
+    removeConfirm: 'Remove class',
+    removeQuestion: 'Remove this class?',
+    removeMessage: 'It will no longer count towards your calendar, streak or minutes.',
+  },
   reminder: {
     channel: 'Daily reminder',
     title: 'A moment for you',

@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { navigate } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
 import { IdentityCard } from './IdentityCard';
+import { RefusedCompletions } from './RefusedCompletions';
 import { ReminderRow } from './ReminderRow';
 import { Totals } from './Totals';
 
@@ -31,6 +32,7 @@ export default function Profile(): ReactNode {
       <IdentityCard />
       {isMember && (
         <>
+          <RefusedCompletions />
           <StreakCard />
           <Totals />
           <MonthCalendar />

@@ -1,0 +1,30 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+
+export const positionOf = (page: Page): Promise<number> =>
+  page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+
+export async function play(page: Page): Promise<void> {
+  await button(page, 'Play').click();
+  await expect.poll(() => positionOf(page)).toBeGreaterThan(0);
+}
+
+/** Really plays it, at the highest speed that Chromium allows. */
+export async function playFast(page: Page): Promise<void> {
+  await play(page);
+  await page.locator('video').evaluate((video: HTMLVideoElement) => (video.playbackRate = 16));
+}
+
+export async function download(page: Page, sessionId: string): Promise<void> {
+  await page.goto(`/sessions/${sessionId}`);
+  await button(page, /^Download/).click();
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
+}
+
+/** Cuts the network, once the app can start without it. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+}
