@@ -7,8 +7,9 @@ export function addressIn(cell = ''): string | undefined {
   if (cell.length > LONGEST_CELL || cell.indexOf('@') !== cell.lastIndexOf('@')) return undefined;
   if (!cell.includes('@')) return undefined;
   const bare = /<([^<>]+)>$/.exec(cell)?.[1] ?? cell;
-  // Exports put a quote before a cell to keep spreadsheets from running it.
-  return email.safeParse(bare.replace(/^(mailto:|')/i, '')).data;
+  // Exports wrap a cell in '… or ="…" to keep spreadsheets from changing it, and Word curls apostrophes.
+  const unwrapped = bare.replace(/^(mailto:|smtp:|'|=")|[",;]$/gi, '').replaceAll('’', "'");
+  return email.safeParse(unwrapped).data;
 }
 
 export function countAddresses(rows: string[][]): number {

@@ -24,7 +24,7 @@ function best<Item>(items: Item[], score: (item: Item) => number): Item | undefi
 const isWord = (cell: string): boolean =>
   /^[^@]*\p{L}[^@]*$/u.test(cell.slice(0, 100)) && !/^\d+[-/.]\w+[-/.]\d/.test(cell);
 
-const namesMail = (cell: string): boolean =>
+export const namesMail = (cell: string): boolean =>
   words.MAIL.test(wordsOf(cell)) && !words.NO_ADDRESS.test(wordsOf(cell)) && !/\w\.\w/.test(cell);
 
 function teamRank(heading: string): number {
@@ -86,7 +86,8 @@ export function findEmailColumn(columns: Column[]): Column | undefined {
     if (!share) return named ? 0.001 : 0;
     if (words.SOMEONE_ELSE.test(heading)) return share / 100;
     if (words.AT_HOME.test(heading)) return share / 10;
-    return share + (named ? 0.5 : 0.1) + (words.AT_WORK.test(heading) ? 0.25 : 0);
+    const mailbox = named && !words.SIGN_IN_NAME.test(heading);
+    return share + (mailbox ? 0.5 : 0.1) + (words.AT_WORK.test(heading) ? 0.25 : 0);
   });
 }
 

@@ -41,6 +41,17 @@ describe('the same people, however the file was saved', () => {
     ['empty rows', () => csv(TABLE.flatMap((cells) => [cells, ['', '', ''], []]))],
     ['totals', () => csv([...TABLE, ['Total', '', '', '4'], ['Generated on 3 May']])],
     ['a header on each page', () => csv([...TABLE.slice(0, 3), HEADER, ...TABLE.slice(3)])],
+    [
+      'a header of field names above one of labels',
+      () => csv([['ID', 'FN', 'LN', 'WORK_E_MAIL', 'DEPT', 'HIRED'], ...TABLE]),
+    ],
+    [
+      'a total after each team',
+      () => csv([...TABLE.slice(0, 2), ['Qualité Total', '1'], ...TABLE.slice(2)]),
+    ],
+    ['curled apostrophes', () => csv(TABLE).replaceAll("'", '’')],
+    ['addresses from a recipient line', () => csv(TABLE).replaceAll('.test', '.test;')],
+    ['addresses kept as text', () => csv(TABLE).replace(/[^,]+@[^,]+/g, '"=""$&"""')],
     ['no header', () => csv(STAFF)],
     ['headings in capitals', () => csv([HEADER.map((cell) => cell.toUpperCase()), ...STAFF])],
     [
@@ -85,6 +96,31 @@ describe('columns', () => {
   test('names and job titles are not taken for teams', async () => {
     expect(await pairs('Ana Lee,ana.lee@firm.test')).toEqual([['ana.lee@firm.test', undefined]]);
     expect(await pairs('Email,Job\na@firm.test,Sales')).toEqual([['a@firm.test', undefined]]);
+  });
+
+  test.each([
+    'Team Member',
+    'Teamleiter',
+    'Ethnic group',
+    'Length of service',
+    'Equipment',
+    'Departure reason',
+  ])('“%s” is not a team column', async (heading) => {
+    expect(await pairs(`${heading},Email\nSales,a@firm.test`)).toEqual([
+      ['a@firm.test', undefined],
+    ]);
+  });
+
+  test.each(['Business Unit', 'Supervisory Organization', 'Home Department Description', 'Group'])(
+    '“%s” is one',
+    async (heading) => {
+      expect(await pairs(`${heading},Email\nRed,a@firm.test`)).toEqual([['a@firm.test', 'Red']]);
+    },
+  );
+
+  test('a directory’s mailbox is preferred to its sign-in name, and a placeholder is no team', async () => {
+    const file = 'userPrincipalName,mail,department\na@corp.local,a@firm.test,#N/A';
+    expect(await pairs(file)).toEqual([['a@firm.test', undefined]]);
   });
 
   test.each([

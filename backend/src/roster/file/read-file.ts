@@ -2,10 +2,17 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MAX_ROSTER_ROWS } from '@respite/core/roster/limits';
 import { teamName, type ColumnChoice, type RosterPreview } from '@respite/core/roster/roster-api';
 import { addressIn } from './address';
-import { chosenColumn, columnsOf, findEmailColumn, findHeader, findTeamColumn } from './columns';
+import {
+  chosenColumn,
+  columnsOf,
+  findEmailColumn,
+  findHeader,
+  findTeamColumn,
+  namesMail,
+} from './columns';
 import { readCsv } from './csv';
 import { tooManyRows, unreadable, type Row } from './table';
-import { NOT_A_PERSON, wordsOf } from './words';
+import { NO_TEAM, NOT_A_PERSON, wordsOf } from './words';
 import { isZip, readWorkbook } from './workbook';
 
 export interface RosterFile extends Omit<RosterPreview, 'people' | 'unlisted'> {
@@ -26,12 +33,18 @@ function readRows(file: Buffer): Promise<Row[]> {
   return isZip(file) ? readWorkbook(file) : readCsv(file);
 }
 
-/** Totals, footers, comments, and the header repeated on each printed page. */
+/** Totals, footers, comments, and the header repeated on each printed page or in plainer words. */
 function isFurniture({ cells }: Row, header: Row | undefined): boolean {
   const first = cells.find(Boolean) ?? '';
   if (/^#\s/.test(first) || cells.every((cell) => /^[-=_`]*$/.test(cell))) return true;
   if (cells.some((cell) => cell.includes('@'))) return false;
-  return NOT_A_PERSON.test(wordsOf(first)) || cells.join() === header?.cells.join();
+  const repeatsHeading = (cell: string, index: number): boolean =>
+    namesMail(cell) && wordsOf(cell) === wordsOf(header?.cells[index]);
+  return (
+    NOT_A_PERSON.test(wordsOf(first)) ||
+    cells.join() === header?.cells.join() ||
+    cells.some(repeatsHeading)
+  );
 }
 
 async function readPeople(
@@ -59,7 +72,7 @@ async function readPeople(
       const message = `The team of ${email} cannot be saved. ${team.error.issues[0]?.message}`;
       problems.push({ row, kind: 'faulty', message });
     } else {
-      people.set(email, { email, team: team.data || undefined, row });
+      people.set(email, { email, team: NO_TEAM.test(team.data) ? undefined : team.data, row });
     }
   }
   return { people: [...people.values()], problems };
