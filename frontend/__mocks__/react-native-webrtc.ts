@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 type Kind = 'audio' | 'video';
 
@@ -7,6 +7,7 @@ export const hardware = {
   denied: new Set<Kind>(),
   /** What has been opened and not released: `microphone`, `user` or `environment`. */
   open: new Set<Track>(),
+  streams: new Set<MediaStream>(),
   peers: [] as RTCPeerConnection[],
 };
 
@@ -22,6 +23,7 @@ class Emitter {
 
 class Track extends Emitter {
   enabled = true;
+  disposed = false;
   constructor(
     readonly kind: Kind,
     readonly source = 'remote',
@@ -32,15 +34,22 @@ class Track extends Emitter {
     this.enabled = false;
   }
   release(): void {
+    this.disposed = true;
     hardware.open.delete(this);
   }
 }
 
 export class MediaStream {
-  constructor(private readonly tracks: Track[]) {}
+  constructor(private readonly tracks: Track[]) {
+    hardware.streams.add(this);
+  }
   getTracks = (): Track[] => this.tracks;
   toURL = (): string => this.tracks.map(({ source }) => source).join();
   release(releaseTracks = true): void {
+    if (Platform.OS === 'android' && this.tracks.some(({ disposed }) => disposed)) {
+      throw new Error('MediaStreamTrack has been disposed.');
+    }
+    hardware.streams.delete(this);
     if (releaseTracks) this.tracks.forEach((track) => track.release());
   }
 }
@@ -56,45 +65,87 @@ export const mediaDevices = {
   enumerateDevices: async () => [{ facing: 'front' }, { facing: 'environment' }, {}],
 };
 
-/** Carries nothing. It counts as connected once it has both descriptions. */
+class DataChannel extends Emitter {
+  readyState = 'connecting';
+  readonly sent: string[] = [];
+  send = (data: string) => this.sent.push(data);
+}
+
+function transceiverOf(kind: Kind, direction: string) {
+  const sender = {
+    track: null as Track | null,
+    replaceTrack: async (track: Track | null) => void (sender.track = track),
+  };
+  return { direction, sender, receiver: { track: new Track(kind) } };
+}
+
+interface Description {
+  type: string;
+  /** A line for each transceiver, such as `audio sendrecv`. */
+  sdp: string;
+}
+
+/** Carries nothing. It connects once it has both descriptions and a candidate of the other side's. */
 export class RTCPeerConnection extends Emitter {
   connectionState = 'new';
   /** What `getStats` answers. */
   reports: object[] = [];
-  readonly channel = Object.assign(new Emitter(), { readyState: 'open', send: jest.fn() });
-  private readonly transceivers: ReturnType<RTCPeerConnection['newTransceiver']>[] = [];
-  private descriptions = 0;
+  readonly channel = new DataChannel();
+  private readonly transceivers: ReturnType<typeof transceiverOf>[] = [];
+  private readonly has = new Set<'local' | 'remote' | 'candidate'>();
 
   constructor() {
     super();
     hardware.peers.push(this);
   }
 
-  private newTransceiver(kind: Kind) {
-    const sender = {
-      track: null as Track | null,
-      replaceTrack: async (track: Track | null) => void (sender.track = track),
-    };
-    return { sender, receiver: { track: new Track(kind) } };
+  private gain(part: 'local' | 'remote' | 'candidate'): void {
+    if (this.has.add(part).size < 3 || this.connectionState !== 'new') return;
+    this.connectionState = 'connected';
+    this.emit('connectionstatechange');
+    this.channel.readyState = 'open';
+    this.channel.emit('open');
   }
 
-  addTransceiver = (kind: Kind) => this.transceivers.push(this.newTransceiver(kind));
+  private describe = async (type: string): Promise<Description> => ({
+    type,
+    sdp: this.transceivers
+      .map((each) => `${each.receiver.track.kind} ${each.direction}`)
+      .join('\n'),
+  });
+
+  addTransceiver = (kind: Kind, { direction = 'sendrecv' } = {}) =>
+    this.transceivers.push(transceiverOf(kind, direction));
   addTrack = (track: Track) => this.addTransceiver(track.kind);
   getTransceivers = () => this.transceivers;
   getReceivers = () => this.transceivers.map(({ receiver }) => receiver);
   createDataChannel = () => this.channel;
-  createOffer = async () => ({ type: 'offer', sdp: 'v=0' });
-  createAnswer = async () => ({ type: 'answer', sdp: 'v=0' });
-  addIceCandidate = async () => {};
+  createOffer = () => this.describe('offer');
+  createAnswer = () => this.describe('answer');
   getStats = async () => new Map(this.reports.entries());
-  close = () => (this.connectionState = 'closed');
 
-  setLocalDescription = async () => {
-    if (++this.descriptions < 2) return;
-    this.connectionState = 'connected';
-    this.emit('connectionstatechange');
-  };
-  setRemoteDescription = this.setLocalDescription;
+  async setLocalDescription(): Promise<void> {
+    this.gain('local');
+    const candidate = { candidate: 'candidate:phone', sdpMid: '0', sdpMLineIndex: 0 };
+    this.emit('icecandidate', { candidate });
+    this.emit('icecandidate', { candidate: null });
+  }
+
+  async setRemoteDescription({ type, sdp }: Description): Promise<void> {
+    const offered = type === 'offer' ? (sdp.match(/audio|video/g) as Kind[]) : [];
+    for (const kind of offered) this.addTransceiver(kind, { direction: 'recvonly' });
+    this.gain('remote');
+  }
+
+  async addIceCandidate(candidate: object | null): Promise<void> {
+    if (!this.has.has('remote')) throw new Error('The remote description was null');
+    if (candidate) this.gain('candidate');
+  }
+
+  close(): void {
+    this.connectionState = 'closed';
+    for (const { track } of this.getReceivers()) track.release();
+  }
 }
 
 export const RTCView = View;

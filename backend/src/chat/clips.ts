@@ -43,7 +43,8 @@ export async function storeClip(
   const content = await buffer(upload);
   const clip = await measure(content).catch(() => undefined);
   if (!clip) throw badInput('body', 'A voice message must be AAC audio in MP4, or 16-bit WAV.');
-  if (!(clip.durationSec >= MIN_VOICE_SEC && clip.durationSec <= MAX_VOICE_SEC + PADDING_SEC)) {
+  const longest = MAX_VOICE_SEC + (clip.type === 'audio/mp4' ? PADDING_SEC : 0);
+  if (!(clip.durationSec >= MIN_VOICE_SEC && clip.durationSec <= longest)) {
     throw badInput(
       'body',
       `A voice message must be between ${MIN_VOICE_SEC} and ${MAX_VOICE_SEC} seconds long.`,

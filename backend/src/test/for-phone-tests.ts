@@ -5,8 +5,9 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { meApi } from '@respite/core/accounts/me-api';
 import { catalogApi } from '@respite/core/catalog/catalog-api';
+import { arrangeCall } from '../calls/test/appointment';
 import { addSession } from '../catalog/test/catalog';
-import { TEST_PASSWORD } from './people';
+import { TEST_PASSWORD, type TestAccount } from './people';
 import { startTestServer } from './server';
 
 const server = await startTestServer();
@@ -19,9 +20,27 @@ async function addMember(team: string | null) {
   return { member: { ...member.tokens, user: await member.call(meApi.get) }, admin: admin.tokens };
 }
 
+let therapist: Promise<TestAccount> | undefined;
+
+/** A member with an appointment that starts now, and the one therapist whom every member gets. */
+async function addCare() {
+  const { member, psychologist, params } = await arrangeCall(server);
+  const signIn = async ({ tokens, call }: TestAccount) => ({
+    ...tokens,
+    user: await call(meApi.get),
+  });
+  return {
+    appointmentId: params.id,
+    member: await signIn(member),
+    psychologist: await signIn(psychologist),
+    therapist: await signIn(await (therapist ??= server.addAccount('therapist'))),
+  };
+}
+
 const makers: Record<string, (query: URLSearchParams) => Promise<unknown>> = {
   '/invitation': () => server.addInvitation(),
   '/member': (query) => addMember(query.get('team')),
+  '/care': addCare,
   async '/session'(query) {
     const params = { id: (await addSession(server.services, JSON.parse(query.get('as')!))).id };
     return (await server.addAccount('member')).call(catalogApi.session, { params });

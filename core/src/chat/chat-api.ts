@@ -98,8 +98,8 @@ export const chatApi = {
     summary: 'Store a voice clip: AAC in MP4, or 16-bit WAV',
     access: both,
     care: true,
-    // Two minutes of 44.1 kHz mono WAV; the app's own clips are under 4 MB.
-    uploadLimit: 11_000_000,
+    // Two minutes of 48 kHz mono WAV; the app's own clips are under 4 MB.
+    uploadLimit: 12_000_000,
     reply: z.object({ audioKey: id, durationSec: z.number() }),
     status: 201,
   }),

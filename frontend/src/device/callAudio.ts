@@ -34,8 +34,13 @@ async function connectToSelf(sender: RTCPeerConnection, sink: RTCPeerConnection,
   await sender.setRemoteDescription(answer);
 }
 
+async function levelAt(sender: RTCPeerConnection): Promise<number> {
+  const reports = (await sender.getStats()) as Map<string, { type: string; audioLevel?: number }>;
+  return [...reports.values()].find(({ type }) => type === 'media-source')?.audioLevel ?? 0;
+}
+
 async function enterCallMode(onSpeaker: (on: boolean) => void): Promise<void> {
-  // Without it, from Android 12 on, someone wearing earbuds would be played over the loudspeaker.
+  // From Android 12 on, `start` ignores Bluetooth headsets for the whole call unless this is granted.
   await permissions.request('headset');
   // In `audio` mode the proximity sensor blanks the screen, which may be showing the other side.
   InCallManager.start({ media: 'video' });
@@ -74,13 +79,7 @@ export const callAudio: CallAudio = {
   watchLevel(microphone, onLevel) {
     const [sender, sink] = [new RTCPeerConnection(), new RTCPeerConnection()];
     connectToSelf(sender, sink, microphone).catch(() => onLevel(0));
-    const timer = setInterval(async () => {
-      const reports = (await sender.getStats()) as Map<
-        string,
-        { type: string; audioLevel?: number }
-      >;
-      onLevel([...reports.values()].find(({ type }) => type === 'media-source')?.audioLevel ?? 0);
-    }, LEVEL_EVERY_MS);
+    const timer = setInterval(() => levelAt(sender).then(onLevel, () => {}), LEVEL_EVERY_MS);
     return () => {
       clearInterval(timer);
       sender.close();

@@ -1,5 +1,5 @@
 import { MAX_VOICE_SEC } from '@respite/core/chat/message';
-import type { Voice } from './voice.types';
+import { formatOf, type Voice } from './voice.types';
 
 const CACHE = 'voice';
 const SAMPLE_RATE = 16_000;
@@ -49,7 +49,7 @@ export const voice: Voice = {
   async read(name) {
     const stored = await caches.match(keyOf(name), { cacheName: CACHE });
     if (!stored) throw new Error('The clip is no longer stored.');
-    return stored.blob();
+    return stored.arrayBuffer();
   },
 
   remove: async (name) => void (await (await caches.open(CACHE)).delete(keyOf(name))),
@@ -57,7 +57,8 @@ export const voice: Voice = {
   removeAll: async () => void (await caches.delete(CACHE)),
 
   async play(clip, { onProgress, onEnd }) {
-    const sound = new Audio(URL.createObjectURL(clip));
+    const type = `audio/${formatOf(clip)}`;
+    const sound = new Audio(URL.createObjectURL(new Blob([clip], { type })));
     sound.ontimeupdate = () => sound.paused || onProgress(sound.currentTime);
     sound.onended = onEnd;
     await sound.play();

@@ -1,8 +1,14 @@
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
+import { releaseStreamOf } from './trackStreams';
 import { PICTURE, type WebRtc } from './webrtc.types';
 
 export const webrtc: WebRtc = {
   createPeer: (configuration) => new RTCPeerConnection(configuration),
+
+  closePeer(peer) {
+    for (const { track } of peer.getReceivers()) if (track) releaseStreamOf(track);
+    peer.close();
+  },
 
   async open(source) {
     try {
@@ -19,6 +25,7 @@ export const webrtc: WebRtc = {
 
   // `stop` only disables the track. The camera and microphone are freed by `release`.
   release(track) {
+    releaseStreamOf(track);
     track.stop();
     track.release();
   },

@@ -13,6 +13,7 @@ export const PICTURE = { width: 960, height: 540, frameRate: 24 };
 
 export interface WebRtc {
   createPeer: (configuration: ConstructorParameters<typeof RTCPeerConnection>[0]) => Peer;
+  closePeer: (peer: Peer) => void;
   /** One source at a time: asked for two, a browser refuses both when one is denied. */
   open: (source: Source) => Promise<Track | SourceFault>;
   release: (track: Track) => void;

@@ -4,6 +4,8 @@ export const webrtc: WebRtc = {
   createPeer: (configuration) =>
     new RTCPeerConnection(configuration as RTCConfiguration) as unknown as Peer,
 
+  closePeer: (peer) => peer.close(),
+
   async open(source) {
     try {
       const stream = await navigator.mediaDevices.getUserMedia(

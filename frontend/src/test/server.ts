@@ -40,3 +40,10 @@ export async function newTeamMember(team: string): Promise<{ member: Member; adm
     }),
   };
 }
+
+type Care = Record<'member' | 'psychologist' | 'therapist', Member> & { appointmentId: string };
+
+/** A new member with an appointment that starts now, its psychologist, and the therapist. */
+export async function newCare(): Promise<Care> {
+  return (await people.post('/care')).data;
+}

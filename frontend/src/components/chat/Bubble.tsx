@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatTime } from '../../device/locale';
 import { voice } from '../../device/voice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { dequeue, enqueue } from '../../services/chat/outbox';
 import { fetchClip } from '../../services/chat/queries';
 import { useSocketConnected } from '../../services/socket';
@@ -18,7 +19,7 @@ import { VoiceClip } from './VoiceClip';
 interface BubbleProps {
   content: Pick<Message, 'body' | 'durationSec'>;
   look: 'mine' | 'theirs' | 'unsent';
-  loadClip: () => Promise<Blob>;
+  loadClip: () => Promise<ArrayBuffer>;
 }
 
 /** `children` go beneath it. */
@@ -68,6 +69,7 @@ export function UnsentBubble({
   const { t } = useTranslation('chat');
   const connected = useSocketConnected();
   const { refusal, ...content } = unsent;
+  useAnnouncement(refusal && t('refused', { refusal }));
   return (
     <Bubble content={content} look="unsent" loadClip={() => voice.read(unsent.clientId)}>
       {refusal ? (

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Sound } from 'react-native-nitro-sound';
 import { openSettings } from 'react-native-permissions';
 import { store } from '../../store';
 import { renderPart, setAppState } from '../../test/phone';
 import { Composer } from './Composer';
 
+const { sound } = require('react-native-nitro-sound');
 const { permissionPrompts } = require('react-native-permissions');
 
 const outbox = () => store.getState().chat.outbox;
@@ -23,7 +23,7 @@ async function hold(ms: number, liftAt?: number) {
 }
 
 beforeEach(async () => {
-  jest.mocked(Sound.startRecorder).mockClear();
+  sound.recordings = 0;
   permissionPrompts.answered('microphone', 'granted');
   await renderPart(<Composer conversationId="thread" />);
   jest.useFakeTimers();
@@ -36,7 +36,7 @@ test('acceptance check 6: with the microphone denied, holding explains, links to
   expect(screen.getByText(/isn't allowed to use your microphone/)).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
   expect(openSettings).toHaveBeenCalledTimes(1);
-  expect(Sound.startRecorder).not.toHaveBeenCalled();
+  expect(sound.recordings).toBe(0);
   expect(outbox()).toEqual([]);
 });
 
@@ -44,7 +44,7 @@ test('the press that brought up the prompt records nothing', async () => {
   permissionPrompts.reset();
   await hold(2000);
   expect(screen.getByText(/Hold the button again/)).toBeOnTheScreen();
-  expect(Sound.startRecorder).not.toHaveBeenCalled();
+  expect(sound.recordings).toBe(0);
 });
 
 test('lifting sends; sliding away, or lifting within a second, does not', async () => {
@@ -76,7 +76,7 @@ test('leaving the app stops the recording and keeps it', async () => {
 });
 
 test('an overlong message is kept in the field, with the reason', async () => {
-  await fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(4002));
+  await fireEvent.changeText(screen.getByLabelText('Message'), '😀'.repeat(4002));
   expect(
     screen.getByText('This is 2 characters too long. Send it in two parts.'),
   ).toBeOnTheScreen();

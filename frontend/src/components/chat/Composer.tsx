@@ -3,6 +3,7 @@ import { MAX_TEXT_LENGTH } from '@respite/core/chat/message';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { enqueue } from '../../services/chat/outbox';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { drafted } from '../../store/chat';
@@ -24,8 +25,11 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const { problem } = recorder;
   const recording = recorder.status !== 'idle';
   const body = draft.trim();
-  const excess = body.length - MAX_TEXT_LENGTH;
+  // As the server counts: an emoji is one character.
+  const excess = [...body].length - MAX_TEXT_LENGTH;
   const write = (text: string) => dispatch(drafted({ conversationId, text }));
+
+  useAnnouncement(problem && t(`voice.${problem}`));
 
   function send() {
     if (recording) return recorder.finish('send');

@@ -1,13 +1,14 @@
 import type { Conversation } from '@respite/core/chat/chat-api';
-import type { Message } from '@respite/core/chat/message';
+import { chatEvents, type Message } from '@respite/core/chat/message';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, FlatList, StyleSheet, View } from 'react-native';
 import { useUser } from '../../services/account';
 import { useMessages } from '../../services/chat/queries';
+import { useSocketEvent } from '../../services/socket';
 import { useAppSelector } from '../../store';
 import type { Unsent } from '../../store/chat';
 import { space } from '../../theme';
@@ -41,6 +42,13 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
     conversation.id,
     history.data && messages.find(({ senderId }) => senderId !== user.id)?.seq,
   );
+
+  useSocketEvent(chatEvents.new, ({ conversationId, senderId }) => {
+    // It leaves the text unread, since a screen reader can be overheard.
+    if (conversationId === conversation.id && senderId !== user.id) {
+      AccessibilityInfo.announceForAccessibility(t('arrived', { name }));
+    }
+  });
 
   const rows = [...unsent, ...messages];
   if (rows.length === 0) {

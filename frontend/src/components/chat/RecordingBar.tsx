@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeepAwake } from '../../device/keepAwake';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton } from '../Button';
@@ -16,6 +17,8 @@ export function RecordingBar({ recorder, hold }: { recorder: Recorder; hold: Hol
   const { status, elapsedSec, finish } = recorder;
   const hint = t(`voice.${hold ?? (status === 'stopped' ? 'stopped' : 'recording')}`);
   useAnnouncement(hint);
+  // Without a finger on it, the screen would lock within the two minutes and end the recording.
+  useKeepAwake();
   const bar = {
     minHeight: ACTION_SIZE,
     paddingLeft: space.md,

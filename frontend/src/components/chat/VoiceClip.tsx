@@ -14,7 +14,7 @@ import { formatClock } from '../formatClock';
 
 interface Props {
   durationSec: number;
-  load: () => Promise<Blob>;
+  load: () => Promise<ArrayBuffer>;
   ink: ColorName;
 }
 

@@ -11,6 +11,7 @@ export const chat = {
   earlierMessages: 'Earlier messages',
   earlierThread: 'Earlier conversation, to {{date}}',
   therapistLeft: 'This therapist has left Respite. You can still read what you shared.',
+  arrived: 'New message from {{name}}',
   today: 'Today',
   sentAt: 'Sent {{time}}',
   receivedAt: '{{author}}, {{time}}',

@@ -6,6 +6,7 @@ import { Pill } from '../../components/Pill';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { formatTime } from '../../device/locale';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CallState } from '../../services/call/session';
 import { alpha, makeStyles, radius, space } from '../../theme';
 import { useMinutesLeft } from './useMinutesLeft';
@@ -22,6 +23,9 @@ export function CallHeader({ appointment, name, call }: Props): ReactNode {
   const count = useMinutesLeft(appointment);
   const time = formatTime(appointment.start);
   const clock = count > appointment.durationMin ? 'startsAt' : count > 0 ? 'left' : 'up';
+  const muted =
+    call.phase === 'connected' && call.theirStatus?.muted ? t('theyAreMuted', { name }) : undefined;
+  useAnnouncement(muted);
   return (
     <Column gap="sm" align="flex-start" style={styles.header}>
       <View style={styles.plate}>
@@ -31,9 +35,7 @@ export function CallHeader({ appointment, name, call }: Props): ReactNode {
         <Text variant="caption">{t(`time.${clock}`, { count, time })}</Text>
       </View>
       <View role="status">
-        {call.phase === 'connected' && call.theirStatus?.muted && (
-          <Pill tone="secondary" icon="microphone-off" label={t('theyAreMuted', { name })} />
-        )}
+        {muted && <Pill tone="secondary" icon="microphone-off" label={muted} />}
       </View>
     </Column>
   );

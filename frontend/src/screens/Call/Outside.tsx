@@ -10,6 +10,7 @@ import { SuggestClassButton } from '../../components/call/SuggestClassButton';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServerNow } from '../../hooks/useServerNow';
 import { goBack } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
@@ -21,6 +22,7 @@ const ICONS = {
   hungUp: 'hand-heart-outline',
   replaced: 'cellphone-link',
   over: 'calendar-check-outline',
+  ended: 'calendar-remove-outline',
 } satisfies Record<string, IconName>;
 
 interface Props {
@@ -39,6 +41,14 @@ export function Outside({ appointment: stored, exit, onRejoin }: Props): ReactNo
   const situation = status === 'completed' ? 'over' : (exit ?? 'early');
   const fellThrough = status === 'cancelled' || status === 'no_show';
   const moment = shortMoment(Date.parse(start) - JOIN_OPENS_BEFORE);
+  const outcome = fellThrough
+    ? { icon: ICONS.ended, title: t('outside.ended'), message: endingOf(appointment, role) }
+    : {
+        icon: ICONS[situation],
+        title: t(`outside.${situation}.title`),
+        message: t(`outside.${situation}.message`, { moment }),
+      };
+  useAnnouncement(outcome.title);
   const footer = (
     <>
       {status !== 'booked' && situation !== 'replaced' && role === 'member' && (
@@ -55,19 +65,7 @@ export function Outside({ appointment: stored, exit, onRejoin }: Props): ReactNo
   );
   return (
     <Screen onBack={null} offlineNotice={null} footer={footer}>
-      {fellThrough ? (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('outside.ended')}
-          message={endingOf(appointment, role)}
-        />
-      ) : (
-        <EmptyState
-          icon={ICONS[situation]}
-          title={t(`outside.${situation}.title`)}
-          message={t(`outside.${situation}.message`, { moment })}
-        />
-      )}
+      <EmptyState {...outcome} />
     </Screen>
   );
 }

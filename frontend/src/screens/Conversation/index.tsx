@@ -18,21 +18,22 @@ export default function Conversation(): ReactNode {
   const { conversationId } = useParams<'Conversation'>();
   const answers = useUser().role === 'therapist';
   const query = useConversation(conversationId);
-  const here = usePresence(answers ? conversationId : undefined);
+  const ended = query.data?.therapistId === null;
+  const here = usePresence(query.data && !ended ? conversationId : undefined);
   const status = answers ? query.data?.status : undefined;
   return (
     <Screen
       scroll={!query.data}
-      title={answers ? (query.data?.name ?? t('conversation')) : t('formerTherapist')}
+      title={query.data?.name ?? t(ended ? 'formerTherapist' : 'conversation')}
       subtitle={status === 'closed' ? t('closed') : here ? t('here') : undefined}
       right={status === 'open' && <CloseButton conversationId={conversationId} />}
       offlineNotice={t('offline')}
       footer={
         query.data &&
-        (answers ? (
-          <Composer conversationId={conversationId} />
-        ) : (
+        (ended ? (
           <Notice message={t('therapistLeft')} />
+        ) : (
+          <Composer conversationId={conversationId} />
         ))
       }
     >

@@ -131,7 +131,7 @@ export function createLink({ iceServers, outgoing, onCandidate, onChange }: Opti
     sample: async () => sampleOf([...(await peer.getStats()).values()] as Report[]),
     close() {
       ended = true;
-      peer.close();
+      webrtc.closePeer(peer);
     },
   };
 }

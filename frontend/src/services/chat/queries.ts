@@ -104,7 +104,7 @@ export function useMessages(id: string): {
   return { messages, history };
 }
 
-export function fetchClip(id: string): Promise<Blob> {
+export function fetchClip(id: string): Promise<ArrayBuffer> {
   return api.withAccess(async (token) => {
     const headers = { authorization: `Bearer ${token}` };
     const response = await fetch(serverUrl + pathOf(chatApi.audio, { id }), { headers }).catch(
@@ -112,7 +112,7 @@ export function fetchClip(id: string): Promise<Blob> {
         throw new UnreachableError();
       },
     );
-    if (response.ok) return response.blob();
+    if (response.ok) return response.arrayBuffer();
     throw refusalOf(response.status, await response.json().catch(() => null));
   });
 }
