@@ -1,16 +1,20 @@
 import { test as base, NOW } from './devices';
-import { startNetwork, startRelay, TURN_SECRET } from './relay';
+import { HOST, startNetwork, startRelay, TO_ITSELF, TURN_SECRET } from './relay';
 
 export const test = base.extend<{
-  transport: 'tcp' | 'udp';
+  transport: 'tcp' | 'tls' | 'udp';
   network: Awaited<ReturnType<typeof startNetwork>> & { url: string };
 }>({
   transport: ['udp', { option: true }],
   async network({ transport }, use) {
-    const relay = await startRelay();
+    const relay = await startRelay(TO_ITSELF);
     const network = await startNetwork(relay.port);
-    const { port } = transport === 'tcp' ? relay : network;
-    await use({ ...network, url: `turn:127.0.0.1:${port}?transport=${transport}` });
+    const urls = {
+      udp: `turn:${HOST}:${network.port}?transport=udp`,
+      tcp: `turn:${HOST}:${relay.port}?transport=tcp`,
+      tls: `turns:${HOST}:${relay.tlsPort}?transport=tcp`,
+    };
+    await use({ ...network, url: urls[transport] });
     network.stop();
     await relay.stop();
   },

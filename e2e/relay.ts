@@ -1,33 +1,35 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { type AddressInfo, connect, createServer } from 'node:net';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
+import { freePort } from '../backend/src/test/process';
 
-const HOST = '127.0.0.1';
+export const HOST = '127.0.0.1';
 export const TURN_SECRET = 'relay-secret-for-tests';
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, HOST);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+/** For a call between two browsers on this machine, the relay must be allowed to reach itself. */
+export const TO_ITSELF = ['--allow-loopback-peers', `--allowed-peer-ip=${HOST}`];
 
-/** A real coturn on loopback, with the deployed configuration but for one permitted peer: itself. */
-export async function startRelay() {
-  const port = await freePort();
+/** A real coturn on loopback, with the deployed configuration and a certificate of its own. */
+export async function startRelay(exceptions: string[]) {
+  const [port, tlsPort] = [await freePort(), await freePort()];
   const folder = await mkdtemp(join(tmpdir(), 'respite-relay-'));
+  const [cert, key] = [`${folder}/cert.pem`, `${folder}/key.pem`];
+  await promisify(execFile)('openssl', [
+    ...['req', '-x509', '-nodes', '-newkey', 'ec', '-pkeyopt', 'ec_paramgen_curve:P-256'],
+    ...['-subj', '/CN=localhost', '-out', cert, '-keyout', key],
+  ]);
   const options = [
     ...['-c', join(import.meta.dirname, '../deploy/coturn/turnserver.conf')],
-    ...['--realm=respite.test', `--static-auth-secret=${TURN_SECRET}`, '--no-tls'],
+    ...['--realm=respite.test', `--static-auth-secret=${TURN_SECRET}`],
     ...[`--listening-ip=${HOST}`, `--relay-ip=${HOST}`, `--listening-port=${port}`],
-    ...['--allow-loopback-peers', `--allowed-peer-ip=${HOST}`],
-    ...[`--pidfile=${folder}/pid`, `--userdb=${folder}/db`],
+    ...[`--tls-listening-port=${tlsPort}`, `--cert=${cert}`, `--pkey=${key}`],
+    ...[`--pidfile=${folder}/pid`, `--userdb=${folder}/db`, ...exceptions],
   ];
   const coturn = spawn('turnserver', options, { stdio: 'ignore' });
   await once(coturn, 'spawn');
@@ -37,6 +39,8 @@ export async function startRelay() {
   }).toPass({ timeout: 20_000, intervals: [100] });
   return {
     port,
+    tlsPort,
+    certificate: await readFile(cert),
     async stop() {
       coturn.kill('SIGKILL');
       await rm(folder, { recursive: true });

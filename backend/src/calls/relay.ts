@@ -8,7 +8,7 @@ const VALID_HOURS = 2;
 
 /** coturn's time-limited credentials. They name the seat, so the relay's log names no person. */
 export function iceServersFor(
-  { TURN_URL, TURN_SECRET }: Settings,
+  { TURN_URL, TURN_SECRET }: Pick<Settings, 'TURN_URL' | 'TURN_SECRET'>,
   seatId: string,
   start: Date,
 ): IceServer[] {
