@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 import { haptics } from '../device/haptics';
-import { alpha, layout, makeStyles, radius, space } from '../theme';
+import { alpha, layout, makeStyles, radius, space, typography, MAX_TEXT_SCALE } from '../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Likeness } from './Likeness';
 import { Touchable } from './Touchable';
 
 export interface ChipProps {
@@ -30,12 +30,17 @@ export function Chip({ label, selected, onPress, icon, role = 'checkbox' }: Chip
       onPress={choose}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text variant="chip" color={ink}>
+      <Likeness>
+        <PaperChip
+          compact
+          icon={icon && (() => <Icon name={icon} size={16} color={ink} />)}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.chip, selected && styles.selected]}
+          textStyle={[styles.label, styles[ink]]}
+        >
           {label}
-        </Text>
-      </View>
+        </PaperChip>
+      </Likeness>
     </Touchable>
   );
 }
@@ -44,20 +49,17 @@ const useStyles = makeStyles(({ colors }) => ({
   target: {
     minHeight: layout.touch,
     minWidth: layout.touch,
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radius.card,
   },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
-    paddingVertical: space.sm,
     borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: alpha(colors.outline, 0.35),
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+  label: { ...typography.chip, flexShrink: 1, marginVertical: space.sm },
+  text: { color: colors.text },
+  onBrand: { color: colors.onBrand },
 }));

@@ -1,40 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space, type Tone } from '../theme';
+import { layout, space } from '../theme';
 import { Button } from './Button';
-import { IconTile, type IconName } from './Icon';
+import { Emblem, type EmblemProps } from './Emblem';
+import type { IconName } from './Icon';
 import { Column } from './Stack';
-import { Text } from './Text';
 
-interface Props {
+interface Props extends EmblemProps {
   icon: IconName;
-  title: string;
-  message?: string;
-  tone?: Tone;
   action?: { label: string; onPress: () => void; busy?: boolean };
 }
 
-export function EmptyState({ icon, title, message, tone, action }: Props): ReactNode {
+export function EmptyState({ action, ...emblem }: Props): ReactNode {
   return (
-    <Column align="center" justify="center" gap="lg" style={styles.empty}>
-      <IconTile name={icon} tone={tone} size={80} round />
-      <Column gap="xs" style={styles.words}>
-        <Text variant="h3" center>
-          {title}
-        </Text>
-        {message ? (
-          <Text color="secondary" center>
-            {message}
-          </Text>
-        ) : null}
-      </Column>
+    <Column justify="center" gap="xl" style={styles.empty}>
+      <Emblem {...emblem} />
       {action && <Button compact {...action} style={styles.action} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, paddingVertical: space.xxxl, paddingHorizontal: space.lg },
-  words: { maxWidth: 340 },
-  action: { paddingHorizontal: space.xxl },
+  empty: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: layout.formWidth,
+    alignSelf: 'center',
+    paddingVertical: space.xxxl,
+    paddingHorizontal: space.xxl,
+  },
+  action: { alignSelf: 'center', paddingHorizontal: space.xxl },
 });

@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '../services/errors';
 import { EmptyState } from './EmptyState';
+import { OfflineSaid } from './Screen';
 import { Skeleton } from './Skeleton';
 import { Column } from './Stack';
 
@@ -14,20 +15,28 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
+function Offline(): ReactNode {
+  const { t } = useTranslation();
+  const tell = useContext(OfflineSaid);
+  useLayoutEffect(() => {
+    tell?.((count) => count + 1);
+    return () => tell?.((count) => count - 1);
+  }, [tell]);
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="secondary"
+      title={t('offlineTitle')}
+      message={t('offlineMessage')}
+    />
+  );
+}
+
 /** A query's data, saved data included; failing that, its offline, failed or loading state. */
 export function QueryView<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="secondary"
-        title={t('offlineTitle')}
-        message={t('offlineMessage')}
-      />
-    );
-  }
+  if (query.isPaused) return <Offline />;
   if (query.error) {
     const action = { label: t('retry'), onPress: () => query.refetch(), busy: query.isFetching };
     return (

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDesk } from '../hooks/useDesk';
 import { useOnline } from '../hooks/useOnline';
 import { layout, makeStyles, space } from '../theme';
 import { Header, type HeaderProps } from './Header';
@@ -18,6 +19,11 @@ interface Props extends HeaderProps {
   offlineNotice?: string | null;
 }
 
+/** For a part that says itself that the device is offline, so that its page need not. */
+export const OfflineSaid = createContext<((change: (count: number) => number) => void) | undefined>(
+  undefined,
+);
+
 /** The page: safe areas, header, scrolling, keyboard and the greatest width. */
 export function Screen({
   footer,
@@ -30,14 +36,16 @@ export function Screen({
   const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
+  const desk = useDesk();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const [refreshing, setRefreshing] = useState(false);
+  const [offlineSaid, setOfflineSaid] = useState(0);
   const safeArea = {
-    paddingTop: insets.top,
+    paddingTop: insets.top + (desk ? space.lg : 0),
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: inTabs ? 0 : insets.bottom,
+    paddingBottom: desk ? insets.bottom + space.md : inTabs ? 0 : insets.bottom,
   };
 
   function refresh() {
@@ -48,34 +56,38 @@ export function Screen({
   return (
     <View role="main" style={[styles.page, safeArea]}>
       {/* Android draws edge to edge, so it needs the padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.column}>
-          <Header {...header} />
-          {!online && offlineNotice !== null && (
-            <View role="status" style={styles.offline}>
-              <Notice
-                tone="secondary"
-                icon="cloud-off-outline"
-                message={offlineNotice ?? t('offlineNotice')}
-              />
-            </View>
+      <OfflineSaid value={setOfflineSaid}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.column}>
+            <Header {...header} />
+            {!online && !offlineSaid && offlineNotice !== null && (
+              <View role="status" style={styles.offline}>
+                <Notice
+                  tone="secondary"
+                  icon="cloud-off-outline"
+                  message={offlineNotice ?? t('offlineNotice')}
+                />
+              </View>
+            )}
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content]}
+              refreshControl={
+                onRefresh && (
+                  <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />
+                )
+              }
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.fill]}>{children}</View>
           )}
-        </View>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />
-            }
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
-        )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+          {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        </KeyboardAvoidingView>
+      </OfflineSaid>
     </View>
   );
 }

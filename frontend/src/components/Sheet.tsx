@@ -4,7 +4,8 @@ import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { space, type Tone } from '../theme';
 import { IconButton } from './Button';
-import { IconTile, type IconName } from './Icon';
+import { Emblem } from './Emblem';
+import type { IconName } from './Icon';
 import { SheetFrame } from './SheetFrame';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -33,11 +34,8 @@ export function Sheet({
   const { t } = useTranslation();
   if (!visible) return null;
   const header = icon ? (
-    <Column align="center" gap="lg" style={styles.emblem}>
-      <IconTile name={icon} tone={tone} size={64} round />
-      <Text variant="title" heading={2} center>
-        {title}
-      </Text>
+    <Column style={styles.emblem}>
+      <Emblem icon={icon} tone={tone} title={title} heading={2} />
     </Column>
   ) : (
     <Row style={styles.header}>

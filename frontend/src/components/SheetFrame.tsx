@@ -1,16 +1,21 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Modal as PaperModal } from 'react-native-paper';
 import Animated, {
+  FadeIn,
   SlideInDown,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDesk } from '../hooks/useDesk';
 import { alpha, layout, makeStyles, radius, space } from '../theme';
 
 const CLOSING_DRAG = 90;
+const DIALOG_WIDTH = 480;
 
 interface Props {
   /** Sits under the handle, and drags the sheet with it. */
@@ -18,9 +23,14 @@ interface Props {
   onClose: () => void;
 }
 
-/** A sheet's scrim and panel. Tapping the one or pulling the other down closes it. */
+/**
+ * A sheet's scrim and panel. Tapping the one or pulling the other down closes it. On a
+ * desk it is a dialog in the middle.
+ */
 export function SheetFrame({ header, onClose, children }: PropsWithChildren<Props>): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const desk = useDesk();
   const { top, bottom } = useSafeAreaInsets();
   const pulled = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
@@ -34,47 +44,59 @@ export function SheetFrame({ header, onClose, children }: PropsWithChildren<Prop
     },
   });
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, { paddingTop: top + space.xxl }]}
-    >
-      <View
-        aria-hidden
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <Animated.View entering={SlideInDown.duration(250)} style={styles.place}>
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: bottom + space.lg }, following]}
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        <PaperModal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('dismiss')}
+          style={[{ marginTop: top + layout.touch }, desk ? styles.middle : styles.low]}
+          contentContainerStyle={[styles.surface, desk && styles.narrow]}
         >
-          <GestureDetector gesture={pull}>
-            <View>
-              <View style={styles.handle} />
-              {header}
-            </View>
-          </GestureDetector>
-          {children}
-        </Animated.View>
-      </Animated.View>
+          <Animated.View
+            entering={desk ? FadeIn.duration(150) : SlideInDown.duration(250)}
+            style={styles.shrink}
+          >
+            <Animated.View
+              style={[
+                styles.panel,
+                { paddingBottom: bottom + space.lg },
+                desk && styles.dialog,
+                following,
+              ]}
+            >
+              <GestureDetector gesture={pull}>
+                <View>
+                  {!desk && <View style={styles.handle} />}
+                  {header}
+                </View>
+              </GestureDetector>
+              {children}
+            </Animated.View>
+          </Animated.View>
+        </PaperModal>
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scrim: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    backgroundColor: colors.scrim,
-  },
-  place: { width: '100%', maxWidth: layout.maxWidth, flexShrink: 1 },
+  fill: { flex: 1 },
+  low: { marginBottom: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  middle: { marginBottom: layout.touch, alignItems: 'center' },
+  surface: { width: '100%', maxWidth: layout.maxWidth, flexShrink: 1 },
+  narrow: { maxWidth: DIALOG_WIDTH },
+  shrink: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
+  },
+  dialog: {
+    paddingTop: space.md,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
   },
   handle: {
     width: 40,

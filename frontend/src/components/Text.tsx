@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { typography, useTheme, type ColorName } from '../theme';
+import { MAX_TEXT_SCALE, typography, useTheme, type ColorName } from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -21,7 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...text}
       style={[

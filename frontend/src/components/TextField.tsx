@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { fonts, makeStyles, radius, space, useTheme } from '../theme';
+import { fonts, makeStyles, MAX_TEXT_SCALE, space, useTheme } from '../theme';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -43,7 +44,6 @@ export function Input({
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const styles = useStyles();
-  const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
     <Column gap="xs">
@@ -52,47 +52,46 @@ export function Input({
           {label}
         </Text>
       )}
-      <Row
-        gap="none"
-        style={[styles.box, focused && styles.focused, Boolean(error) && styles.faulty]}
-      >
-        {icon && (
-          <Row style={styles.icon}>
-            <Icon name={icon} size={20} color={focused ? 'brand' : 'secondary'} />
+      <PaperInput
+        mode="outlined"
+        dense
+        error={Boolean(error)}
+        outlineColor={input.value ? colors.brand : colors.border}
+        style={styles.box}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        // The focus stays, for correcting what is refused.
+        submitBehavior={input.multiline ? 'newline' : input.onSubmitEditing && 'submit'}
+        secureTextEntry={secureTextEntry && !revealed}
+        {...(input as ComponentProps<typeof PaperInput>)}
+        // Paper's own layout has a fixed height, which would cut large text.
+        render={(field) => (
+          <Row gap="none" style={styles.row}>
+            {icon && (
+              <Row style={styles.icon}>
+                <Icon name={icon} size={20} color="secondary" />
+              </Row>
+            )}
+            <TextInput
+              {...(field as TextInputProps)}
+              placeholderTextColor={colors.secondary}
+              style={[styles.input, input.multiline && styles.multiline, style]}
+            />
+            {secureTextEntry && (
+              <IconButton
+                icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+                label={t(revealed ? 'hidePassword' : 'showPassword')}
+                color="secondary"
+                onPress={() => setRevealed(!revealed)}
+              />
+            )}
+            {right}
           </Row>
         )}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.brand}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
-          // The focus stays, for correcting what is refused.
-          submitBehavior={input.multiline ? 'newline' : input.onSubmitEditing && 'submit'}
-          {...input}
-          secureTextEntry={secureTextEntry && !revealed}
-          style={[styles.input, input.multiline && styles.multiline, style]}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-        />
-        {secureTextEntry && (
-          <IconButton
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={t(revealed ? 'hidePassword' : 'showPassword')}
-            color="secondary"
-            onPress={() => setRevealed(!revealed)}
-          />
-        )}
-        {right}
-      </Row>
+      />
       <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" color="secondary">
@@ -127,17 +126,9 @@ export function TextField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = makeStyles(({ colors, tints }) => ({
-  box: {
-    minHeight: 52,
-    borderRadius: radius.field,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-    paddingRight: space.xs,
-  },
-  focused: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${tints.brand}` },
-  faulty: { borderColor: colors.error },
+const useStyles = makeStyles(({ colors }) => ({
+  box: { backgroundColor: colors.inset },
+  row: { minHeight: 52, paddingRight: space.xs },
   icon: { paddingLeft: 14, marginRight: -space.xs },
   input: {
     flex: 1,

@@ -1,23 +1,16 @@
-import {
-  BottomTabBar,
-  createBottomTabNavigator,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
-import { MiniPlayer } from '../components/player/MiniPlayer';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { useAppSelector } from '../store';
-import { typography, useTheme } from '../theme';
 import { audienceOf } from './audience';
 import { routes, routesFor, TABS } from './routes';
 import { screensOf, Stack } from './screens';
+import { TabBar, useTabBarOptions } from './TabBar';
 import type { Audience, TabName } from './types';
 
 const Tabs = createBottomTabNavigator();
-const BAR_HEIGHT = 60;
 
 const ICONS: Record<TabName, [active: IconName, resting: IconName]> = {
   Home: ['home-variant', 'home-variant-outline'],
@@ -39,42 +32,15 @@ function TabStack({ tab, audience }: { tab: TabName; audience: Audience }): Reac
   );
 }
 
-const barWithPlayer = (bar: BottomTabBarProps) => (
-  <>
-    <MiniPlayer />
-    <BottomTabBar {...bar} />
-  </>
-);
-
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
-  const { colors, shadows } = useTheme();
   const audience = useAppSelector(audienceOf);
   const unread = useUnreadCount();
-  const { bottom } = useSafeAreaInsets();
+  const options = useTabBarOptions();
   return (
     <Tabs.Navigator
-      tabBar={audience === 'member' ? barWithPlayer : undefined}
-      screenOptions={{
-        headerShown: false,
-        tabBarHideOnKeyboard: true,
-        tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: colors.brand,
-        tabBarInactiveTintColor: colors.secondary,
-        tabBarLabelStyle: typography.micro,
-        tabBarBadgeStyle: {
-          ...typography.micro,
-          backgroundColor: colors.error,
-          color: colors.onBrand,
-        },
-        tabBarStyle: {
-          height: BAR_HEIGHT + bottom,
-          paddingTop: 2,
-          borderTopWidth: 0,
-          elevation: 0,
-          boxShadow: shadows.bar,
-        },
-      }}
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenOptions={{ headerShown: false, ...options }}
     >
       {TABS[audience]?.map((tab) => (
         <Tabs.Screen

@@ -1,8 +1,11 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useAppSelector } from '../store';
-import { radius, ThemeContext, themes } from '.';
+import { fonts, radius, ThemeContext, themes } from '.';
+
+// Each weight is a family of its own, which a weight on top would thicken or lose.
+const paperFonts = configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } });
 
 /** Shows its children in one scheme, whatever the preference: a call, or a class at night. */
 export function ThemeScope({
@@ -11,7 +14,7 @@ export function ThemeScope({
 }: PropsWithChildren<{ scheme: keyof typeof themes }>): ReactNode {
   const theme = themes[scheme];
   const paper = useMemo(() => {
-    const { brand, onBrand, card, page, text, secondary, error, outline } = theme.colors;
+    const { brand, onBrand, card, page, text, secondary, error, border, scrim } = theme.colors;
     const colors = {
       ...DefaultTheme.colors,
       primary: brand,
@@ -21,9 +24,16 @@ export function ThemeScope({
       onSurface: text,
       onSurfaceVariant: secondary,
       error,
-      outline,
+      outline: border,
+      backdrop: scrim,
     };
-    return { ...DefaultTheme, dark: theme.dark, roundness: radius.field, colors };
+    return {
+      ...DefaultTheme,
+      dark: theme.dark,
+      roundness: radius.field,
+      fonts: paperFonts,
+      colors,
+    };
   }, [theme]);
   return (
     <ThemeContext value={theme}>

@@ -22,6 +22,9 @@ export const radius = {
 } as const;
 export const layout = { maxWidth: 600, formWidth: 420, touch: 44 } as const;
 
+/** How far text follows the phone's setting. */
+export const MAX_TEXT_SCALE = 2;
+
 /** A browser would show a serif until the file arrives. */
 const family = (weight: string): string =>
   Platform.OS === 'web' ? `RespiteApp-${weight}, system-ui, sans-serif` : `RespiteApp-${weight}`;
