@@ -13,21 +13,25 @@ async function photograph(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `screenshots/${area}/${name}.png` });
 }
 
-/** Doubles every text, and nothing else, as a phone's largest text setting does. */
+/** Doubles every text but the tab bar's, and nothing else, as a phone's largest text setting does. */
 async function withLargeText(page: Page, during: () => Promise<void>): Promise<void> {
   const restore = await page.evaluateHandle(() => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
-      .map((text) => ({ text, was: text.style.cssText, ...sizeOf(text) }))
-      .filter(({ isIcon }) => !isIcon);
+      .map((text) => ({ text, was: sizeIn(text.style), ...sizeOf(text) }))
+      .filter(({ text, isIcon }) => !isIcon && !text.closest('nav [role=tablist]'));
+    // Only these are put back: the theme may change the colours meanwhile.
+    function sizeIn({ fontSize, lineHeight }: CSSStyleDeclaration) {
+      return { fontSize, lineHeight };
+    }
     function sizeOf(text: HTMLElement) {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
-      return { fontSize, lineHeight, isIcon: /icons/i.test(fontFamily) };
+      const style = getComputedStyle(text);
+      return { ...sizeIn(style), isIcon: /icons/i.test(style.fontFamily) };
     }
     for (const { text, fontSize, lineHeight } of texts) {
       text.style.fontSize = `calc(2 * ${fontSize})`;
       text.style.lineHeight = `calc(2 * ${lineHeight})`;
     }
-    return () => texts.forEach(({ text, was }) => (text.style.cssText = was));
+    return () => texts.forEach(({ text, was }) => Object.assign(text.style, was));
   });
   await during();
   await restore.evaluate((undo) => undo());
