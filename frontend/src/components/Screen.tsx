@@ -45,7 +45,7 @@ export function Screen({
     paddingTop: insets.top + (desk ? space.lg : 0),
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: desk ? insets.bottom + space.md : inTabs ? 0 : insets.bottom,
+    paddingBottom: inTabs && !desk ? 0 : insets.bottom,
   };
 
   function refresh() {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { haptics } from '../device/haptics';
 import { layout, makeStyles, radius, space } from '../theme';
@@ -21,29 +21,31 @@ export function Segments<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
-  const share = 100 / options.length;
-  const chosen = options.findIndex((option) => option.value === value);
+  // Measured, since large text makes the segments unequal, or wraps them.
+  const [places, setPlaces] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const place = places[value];
   const transitionDuration = useReducedMotion() ? 0 : 200;
   return (
     <View style={styles.track}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
-        <Animated.View
-          style={[
-            styles.thumb,
-            {
-              width: `${share}%`,
-              left: `${chosen * share}%`,
-              transitionProperty: 'left',
-              transitionDuration,
-            },
-          ]}
-        />
+        {place && (
+          <Animated.View
+            style={[
+              styles.thumb,
+              { left: place.x, top: place.y, width: place.width, height: place.height },
+              { transitionProperty: 'left', transitionDuration },
+            ]}
+          />
+        )}
         {options.map((option) => (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
-            style={styles.segment}
+            style={[styles.segment, !place && option.value === value && styles.chosen]}
+            onLayout={({ nativeEvent: { layout: box } }) =>
+              setPlaces((known) => ({ ...known, [option.value]: box }))
+            }
             onPress={() => {
               haptics.tap();
               onChange(option.value);
@@ -61,18 +63,19 @@ export function Segments<Value extends string | number>({
 
 const useStyles = makeStyles(({ colors, tints }) => ({
   track: { padding: 3, borderRadius: radius.card, backgroundColor: tints.secondary },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  chosen: { backgroundColor: colors.brand },
   thumb: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
     borderRadius: radius.card - 3,
     backgroundColor: colors.brand,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: layout.touch,
-    padding: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.sm,
     justifyContent: 'center',
     borderRadius: radius.card - 3,
   },

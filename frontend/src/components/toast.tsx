@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useDesk } from '../hooks/useDesk';
 import { layout, makeStyles, radius, space, useTheme, type Tone } from '../theme';
 import { createSignal } from './signal';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ export function ToastHost(): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const desk = useDesk();
   const current = shown.useValue();
   useAnnouncement(current?.message);
   useEffect(() => {
@@ -25,7 +27,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [current]);
   return (
-    <View role="status" style={[styles.host, { top: top + space.sm }]}>
+    <View role="status" style={[styles.host, { top: top + space.sm }, desk && styles.corner]}>
       {current && (
         <Animated.View entering={FadeInUp.duration(200)} style={styles.toast}>
           <View style={[styles.stripe, { backgroundColor: colors[current.tone] }]} />
@@ -47,6 +49,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     pointerEvents: 'none',
     zIndex: 10_000,
   },
+  corner: { alignItems: 'flex-end', marginTop: space.sm },
   toast: {
     width: '100%',
     maxWidth: layout.formWidth,
