@@ -1,6 +1,7 @@
 import { subtle, type webcrypto } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes, fromUnixTime } from 'date-fns';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import type { Services } from '../infra/services';
 import type { Vault } from '../infra/vault';
 import { signedOut } from './refusals';
@@ -30,13 +31,28 @@ export async function issueAccessToken(
     .sign(await keyOf(vault));
 }
 
-/** The sign-in that the token was issued for. Whether that still stands is for the database to say. */
-export async function signInOf({ vault, clock }: Services, token = ''): Promise<string> {
-  const options = { algorithms: ['HS256'], currentDate: clock.now() };
-  const { payload } = await jwtVerify<{ sid: string }>(token, await keyOf(vault), options).catch(
-    () => {
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** Reads which sign-in a token was issued for. Whether that still stands is for the database to say. */
+export function accessTokenReader({ vault, clock }: Services): (token?: string) => Promise<string> {
+  // Checking a signature costs as much as a query, and a token comes back for 15 minutes.
+  const genuine = new LRUCache<string, Claims>({ max: 20_000 });
+
+  async function verify(token: string): Promise<Claims> {
+    const options = { algorithms: ['HS256'], currentDate: clock.now() };
+    const { payload } = await jwtVerify<Claims>(token, await keyOf(vault), options).catch(() => {
       throw signedOut();
-    },
-  );
-  return payload.sid;
+    });
+    genuine.set(token, payload);
+    return payload;
+  }
+
+  return async (token = '') => {
+    const { sid, exp } = genuine.get(token) ?? (await verify(token));
+    if (clock.now() >= fromUnixTime(exp)) throw signedOut();
+    return sid;
+  };
 }

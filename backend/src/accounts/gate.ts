@@ -1,15 +1,18 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, sql } from 'drizzle-orm';
+import type { ApiError } from '@respite/core/api/error';
 import type { Account, Gate } from '../infra/account';
-import { isAnyOf, type Db, prepared } from '../infra/database/db';
+import { type Db, only, prepared } from '../infra/database/db';
 import type { Services } from '../infra/services';
-import { signInOf } from './access-tokens';
+import { accessTokenReader } from './access-tokens';
 import { accountRemoved, companyUnavailable, signedOut } from './refusals';
 import { companies, signIns, users } from './tables';
 
-const findAccount = prepared((db) =>
+const findAccounts = prepared((db) =>
   db
     .select({
       id: users.id,
+      signInId: signIns.id,
       role: users.role,
       firstName: users.firstName,
       companyId: users.companyId,
@@ -22,38 +25,41 @@ const findAccount = prepared((db) =>
     .from(signIns)
     .innerJoin(users, eq(users.id, signIns.userId))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(eq(signIns.id, sql.placeholder('signInId')))
-    .prepare('account_of_sign_in'),
+    .where(sql`${signIns.id} = any(${sql.placeholder('signInIds')})`)
+    .prepare('accounts_of_sign_ins'),
 );
 
-/** Asked on every request and never cached, so that removal and suspension bite at once. */
-export async function accountOf(db: Db, signInId: string): Promise<Account> {
-  const [found] = await findAccount(db).execute({ signInId });
-  if (!found) throw signedOut();
-  const { deletedAt, companyStatus, ...account } = found;
-  if (deletedAt) throw accountRemoved();
-  if (companyStatus === 'suspended') throw companyUnavailable();
-  return { ...account, signInId };
+async function accountsOf(db: Db, signInIds: readonly string[]): Promise<(Account | ApiError)[]> {
+  const rows = await findAccounts(db).execute({ signInIds });
+  const bySignIn = new Map(rows.map((row) => [row.signInId, row]));
+  return signInIds.map((signInId) => {
+    const found = bySignIn.get(signInId);
+    if (!found) return signedOut();
+    const { deletedAt, companyStatus, ...account } = found;
+    if (deletedAt) return accountRemoved();
+    return companyStatus === 'suspended' ? companyUnavailable() : account;
+  });
 }
 
+export async function accountOf(db: Db, signInId: string): Promise<Account> {
+  const found = only(await accountsOf(db, [signInId]));
+  if (found instanceof Error) throw found;
+  return found;
+}
+
+/**
+ * Asks the database about every request, after it has arrived, so that removal and suspension
+ * bite at once. Requests that arrive in the same turn of the event loop share one query.
+ */
 export function createGate(services: Services): Gate {
-  const { db } = services;
+  const signInOf = accessTokenReader(services);
+  const accounts = new DataLoader((ids: readonly string[]) => accountsOf(services.db, ids), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+    maxBatchSize: 200,
+  });
   return {
-    admit: async (token) => accountOf(db, await signInOf(services, token)),
-    readmit: (signInId) => accountOf(db, signInId),
-    async standing(signInIds) {
-      const rows = await db
-        .select({ id: signIns.id })
-        .from(signIns)
-        .innerJoin(users, and(eq(users.id, signIns.userId), isNull(users.deletedAt)))
-        .leftJoin(companies, eq(companies.id, users.companyId))
-        .where(
-          and(
-            isAnyOf(signIns.id, signInIds),
-            sql`${companies.status} is distinct from 'suspended'`,
-          ),
-        );
-      return new Set(rows.map(({ id }) => id));
-    },
+    admit: async (token) => accounts.load(await signInOf(token)),
+    readmit: (signInId) => accounts.load(signInId),
   };
 }

@@ -17,6 +17,4 @@ export interface Gate {
   admit: (accessToken: string | undefined) => Promise<Account>;
   /** For an open socket, whose token was checked when it connected. */
   readmit: (signInId: string) => Promise<Account>;
-  /** Those of `signInIds` that may still be connected. */
-  standing: (signInIds: string[]) => Promise<Set<string>>;
 }

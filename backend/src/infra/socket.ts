@@ -1,5 +1,6 @@
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
+import { ApiError } from '@respite/core/api/error';
 import { type Acknowledgement, refused, type SocketEvent } from '@respite/core/api/socket';
 import { type Access, checkAccess } from './access';
 import type { Account, Gate } from './account';
@@ -94,15 +95,13 @@ export function serveSockets(services: Services, gate: Gate): () => void {
   });
 
   // Ending access closes sockets at once. This catches those that the message missed.
-  async function closeEnded(): Promise<void> {
-    const open = [...live.io.sockets.sockets.values()];
-    if (open.length === 0) return;
-    const signInOf = (socket: Socket): string => (socket.data.account as Account).signInId;
-    const standing = await gate.standing(open.map(signInOf));
-    for (const socket of open) if (!standing.has(signInOf(socket))) socket.disconnect(true);
-  }
   const review = setInterval(() => {
-    closeEnded().catch((error: unknown) => refusalFor(error, log));
+    for (const socket of live.io.sockets.sockets.values()) {
+      gate.readmit((socket.data.account as Account).signInId).catch((error: unknown) => {
+        // While the database is away nobody is known to have lost access.
+        if (error instanceof ApiError) socket.disconnect(true);
+      });
+    }
   }, REVIEW_EVERY_MS);
   return () => clearInterval(review);
 }

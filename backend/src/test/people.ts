@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { decodeJwt } from 'jose';
 import type { Tokens } from '@respite/core/accounts/auth-api';
 import type { Role } from '@respite/core/accounts/user';
 import { type Client, createClient } from '@respite/core/api/client';
-import { issueAccessToken, signInOf } from '../accounts/access-tokens';
+import { issueAccessToken } from '../accounts/access-tokens';
 import { invite } from '../accounts/invite';
 import type { CompanyRow } from '../accounts/seats';
 import { hashPassword } from '../accounts/secrets';
@@ -51,7 +52,7 @@ export function peopleOf(current: () => Services, serverUrl: string): People {
 
   const signIn: People['signIn'] = async (user) => {
     const tokens = await beginSignIn(current().db, current(), user.id);
-    const signInId = await signInOf(current(), tokens.accessToken);
+    const signInId = decodeJwt<{ sid: string }>(tokens.accessToken).sid;
     const accessToken = (): Promise<string> => issueAccessToken(current(), signInId);
     const { call } = createClient({
       serverUrl,

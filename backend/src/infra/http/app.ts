@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import {
@@ -6,6 +5,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { refusalFor } from '../errors';
 import type { Services } from '../services';
 import { acceptBodies } from './bodies';
@@ -42,7 +42,8 @@ export async function createApp({ log, publicUrl, settings }: Services): Promise
   const secure = publicUrl.startsWith('https:');
   const sentry = settings.SENTRY_DSN ? [new URL(settings.SENTRY_DSN).origin] : [];
   const ours = ["'self'", publicUrl, 'blob:', 'data:'];
-  await app.register(helmet, {
+  // Made once: Fastify's own plugin parses this policy again for every request.
+  const addSecurityHeaders = helmet({
     strictTransportSecurity: secure,
     contentSecurityPolicy: {
       directives: {
@@ -57,6 +58,9 @@ export async function createApp({ log, publicUrl, settings }: Services): Promise
     // A trial is opened as localhost as often as by PUBLIC_URL, which its signed links name.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -22,7 +22,11 @@ export function serviceRoutes(route: Route, { db, files }: Services): void {
     return { ok: true as const };
   });
 
-  route(serviceApi.openapi, async ({ reply }) => await reply.send(reply.server.swagger()));
+  let openapi: Buffer | undefined;
+  route(serviceApi.openapi, async ({ reply }) => {
+    openapi ??= Buffer.from(JSON.stringify(reply.server.swagger()));
+    await reply.type('application/json').send(openapi);
+  });
 
   route(serviceApi.file, async ({ params, reply }) => {
     const key = `${params.folder}/${params.name}`;
