@@ -53,7 +53,7 @@ export async function accountOf(db: Db, signInId: string): Promise<Account> {
  */
 export function createGate(services: Services): Gate {
   const signInOf = accessTokenReader(services);
-  const accounts = new DataLoader((ids: readonly string[]) => accountsOf(services.db, ids), {
+  const accounts = new DataLoader<string, Account>((ids) => accountsOf(services.db, ids), {
     cache: false,
     batchScheduleFn: setImmediate,
     maxBatchSize: 200,

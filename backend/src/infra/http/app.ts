@@ -1,14 +1,11 @@
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { refusalFor } from '../errors';
 import type { Services } from '../services';
 import { acceptBodies } from './bodies';
+import { replySerializer } from './replies';
 
 const BODY_LIMIT = 256 * 1024;
 
@@ -24,7 +21,7 @@ export async function createApp({ log, publicUrl, settings }: Services): Promise
     frameworkErrors: refuse,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replySerializer);
   app.setErrorHandler(refuse);
   acceptBodies(app);
 

@@ -78,6 +78,7 @@ export function exchangeWith(url: string): Exchange {
       body: file ? Buffer.from(file as ArrayBuffer) : JSON.stringify(body),
       headers: {
         'content-type': file ? 'application/octet-stream' : 'application/json',
+        'accept-encoding': 'gzip',
         authorization: as && `Bearer ${await as.accessToken()}`,
         ...headers,
       },
