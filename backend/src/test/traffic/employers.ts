@@ -79,7 +79,11 @@ export const employerScenarios = [
   scenario(rosterApi.list, ({ admin }) => ({ as: admin })),
   scenario(rosterApi.summary, ({ admin }) => ({ as: admin })),
   scenario(rosterApi.read, ({ admin }) => ({ as: admin, file: ROSTER_FILE })),
-  scenario(rosterApi.remind, ({ admin }) => ({ as: admin })),
+  scenario(rosterApi.remind, async (world) => {
+    const as = await otherAdmin(world);
+    await world.call(rosterApi.save, { as, body: { people: [{ email: newAddress() }] } });
+    return { as };
+  }),
   scenario(rosterApi.save, ({ admin }) => ({
     as: admin,
     body: { people: [{ email: newAddress(), team: 'Team 0' }] },
