@@ -1,5 +1,6 @@
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
+import { ROLES } from '@respite/core/accounts/user';
 import { ApiError } from '@respite/core/api/error';
 import { type Acknowledgement, refused, type SocketEvent } from '@respite/core/api/socket';
 import { type Access, checkAccess } from './access';
@@ -72,9 +73,16 @@ function connectionOf(socket: Socket, services: Services, gate: Gate): Connectio
 export function serveSockets(services: Services, gate: Gate): () => void {
   const { live, log, subjects } = services;
 
+  async function admit(token: string | undefined): Promise<Account> {
+    const account = await gate.admit(token);
+    // Connecting counts as a request.
+    await checkAccess(services, account, { access: ROLES });
+    return account;
+  }
+
   live.io.use((socket, next) => {
     const { token } = socket.handshake.auth;
-    gate.admit(typeof token === 'string' ? token : undefined).then(
+    admit(typeof token === 'string' ? token : undefined).then(
       (account) => {
         socket.data.account = account;
         next();

@@ -63,5 +63,6 @@ test('an account that spends its requests slows no colleague down', async () => 
   while (statuses.length < 21)
     statuses.push((await server.request('GET', '/me', { as: eager })).status);
   expect(statuses).toEqual([...Array(20).fill(200), 429]);
+  await expect(server.connect(eager)).rejects.toMatchObject({ data: { status: 429 } });
   expect((await server.request('GET', '/me', { as: colleague })).status).toBe(200);
 });

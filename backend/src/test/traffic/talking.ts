@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns';
+import { meApi } from '@respite/core/accounts/me-api';
 import { callsApi } from '@respite/core/calls/calls-api';
 import { callEvents } from '@respite/core/calls/signalling';
 import { chatApi, type Conversation } from '@respite/core/chat/chat-api';
@@ -61,6 +63,17 @@ export const talkingScenarios = [
   })),
   scenario(chatApi.upload, async (world) => ({ as: world.member, file: await world.shared(clip) })),
   scenario(chatApi.audio, (world) => world.shared(voiceMessage)),
+  scenario(meApi.exportVoice, async (world) => {
+    const { as, params } = await world.shared(voiceMessage);
+    const expiresAt = addHours(world.server.clock.now(), 1);
+    return {
+      link: world.server.services.links.to(
+        meApi.exportVoice,
+        { id: as.signInId, messageId: params.id },
+        expiresAt,
+      ),
+    };
+  }),
   scenario(chatApi.replyHours, ({ therapist }) => ({ as: therapist })),
   scenario(chatApi.setReplyHours, ({ therapist }) => ({
     as: therapist,
