@@ -130,6 +130,12 @@ describe('editing', () => {
     });
   });
 
+  test('a pose that was added last takes its place by its start', async () => {
+    const added = await add({ chapters: [pose(0), pose(9), pose(4.5)] });
+    const { chapters } = await ana.call(catalogApi.session, at(added));
+    expect(chapters.map(({ startSec }) => startSec)).toEqual([0, 4.5, 9]);
+  });
+
   test('a program keeps its order, and shares no session', async () => {
     const [a, b, c] = [await add(), await add(), await add()];
     const program = await addProgram(services, [a, b, c]);

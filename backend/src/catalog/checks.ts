@@ -46,8 +46,8 @@ export async function checkRecording(tx: Db, draft: SessionDraft): Promise<Measu
     const field = `chapters.${at}.startSec`;
     if (startSec >= durationSec)
       throw badInput(field, `"${title}" starts after the recording ends.`);
-    if (startSec <= (draft.chapters[at - 1]?.startSec ?? -1)) {
-      throw badInput(field, `"${title}" must start after the pose before it.`);
+    if (draft.chapters.findIndex((other) => other.startSec === startSec) < at) {
+      throw badInput(field, `"${title}" starts at the same time as another pose.`);
     }
   });
   if (draft.captions.some(({ startSec }) => startSec > durationSec)) {

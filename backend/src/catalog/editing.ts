@@ -19,6 +19,9 @@ type Saved = { id: string };
 
 const inUse = (message: string): ApiError => new ApiError(409, 'in_use', message);
 
+const inOrder = <Item extends { startSec: number }>(items: Item[]): Item[] =>
+  items.toSorted((a, b) => a.startSec - b.startSec);
+
 function existing<Row>([row]: Row[]): Row {
   if (!row) throw notFound('That item');
   return row;
@@ -105,7 +108,8 @@ export function saveSession({ db }: Store, draft: SessionDraft, id?: string): Pr
       ...draft,
       ...(await checkRecording(tx, draft)),
       topic: await checkListing(tx, draft),
-      captions: draft.captions.toSorted((a, b) => a.startSec - b.startSec),
+      chapters: inOrder(draft.chapters),
+      captions: inOrder(draft.captions),
       everPublished: draft.published || (await tx.$count(sessions, seenBefore)) > 0,
     };
     return put(tx, sessions, values, id);

@@ -1,5 +1,5 @@
 import type { Catalog, Expert, Feedback, Program, Session, Theme } from './entities';
-import { type Level, LEVELS } from './vocabulary';
+import { type Level, LEVELS, type Trait } from './vocabulary';
 
 /** The catalog, ready to be looked things up in. */
 export interface Library extends Catalog {
@@ -15,7 +15,20 @@ export interface Practice {
   completedIds: ReadonlySet<string>;
   /** Newest first. */
   feedback: readonly Feedback[];
+  /** What they last said they work around. */
+  traits: readonly Trait[];
 }
+
+export const isMovement = ({ category }: Pick<Session, 'category'>): boolean =>
+  category === 'yoga' || category === 'fitness';
+
+/** It may load a joint that the member spares. Having no mat or chair is only true for the hour. */
+export const strains = (session: Session, { traits }: Practice): boolean =>
+  isMovement(session) &&
+  traits.some(
+    (trait) =>
+      (trait === 'no-wrists' || trait === 'no-kneeling') && !session.traits.includes(trait),
+  );
 
 /** A session with no level suits anyone, beginners included. */
 export const rankOf = (level: Level | null): number => LEVELS.indexOf(level ?? 'beginner');

@@ -1,12 +1,14 @@
-import { Badge, Group } from '@mantine/core';
+import { Badge, Button, Group } from '@mantine/core';
 import type { Kind } from '@respite/core/editor/editor-api';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAction } from '../../api/hooks';
 import { DataTable } from '../../components/DataTable';
 import { Named } from '../../components/Named';
 import { RowMenu } from '../../components/RowMenu';
 import { PUBLISHED, UNPUBLISHED, useDelete } from './items';
 import { Thumbnail } from './Thumbnail';
+
+const PAGE = 50;
 
 export interface ItemRow {
   id: string;
@@ -50,28 +52,40 @@ export function ItemTable({
   rows: ItemRow[];
   empty: ReactNode;
 }): ReactNode {
+  const [count, setCount] = useState(PAGE);
   return (
-    <DataTable
-      label={`${kind}s`}
-      rows={rows}
-      empty={empty}
-      columns={[
-        {
-          heading: 'Name',
-          cell: ({ name, notes, pictureUrl, publishing, edit }) => (
-            <Group gap="sm" wrap="nowrap">
-              <Thumbnail url={pictureUrl} />
-              <Named name={name} notes={notes} onClick={edit} />
-              {publishing?.published === false && (
-                <Badge color="warning" ml="auto">
-                  Draft
-                </Badge>
-              )}
-            </Group>
-          ),
-        },
-        { heading: 'Actions', kind: 'actions', cell: (row) => <ItemMenu kind={kind} row={row} /> },
-      ]}
-    />
+    <>
+      <DataTable
+        label={`${kind}s`}
+        rows={rows.slice(0, count)}
+        empty={empty}
+        columns={[
+          {
+            heading: 'Name',
+            cell: ({ name, notes, pictureUrl, publishing, edit }) => (
+              <Group gap="sm" wrap="nowrap">
+                <Thumbnail url={pictureUrl} />
+                <Named name={name} notes={notes} onClick={edit} />
+                {publishing?.published === false && (
+                  <Badge color="warning" ml="auto">
+                    Draft
+                  </Badge>
+                )}
+              </Group>
+            ),
+          },
+          {
+            heading: 'Actions',
+            kind: 'actions',
+            cell: (row) => <ItemMenu kind={kind} row={row} />,
+          },
+        ]}
+      />
+      {rows.length > count && (
+        <Button variant="light" onClick={() => setCount(count + PAGE)}>
+          Show more
+        </Button>
+      )}
+    </>
   );
 }

@@ -1,8 +1,16 @@
-import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import {
+  Anchor,
+  type InputWrapperProps,
+  NativeSelect,
+  SimpleGrid,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { CATEGORIES, LEVELS } from '@respite/core/catalog/vocabulary';
 import type { Library } from '@respite/core/editor/editor-api';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { choicesOf, optionalInput } from './inputs';
 import { PictureField } from './PictureField';
 
@@ -25,6 +33,20 @@ interface Props {
   form: Pick<UseFormReturnType<object>, 'getInputProps'>;
   library: Library;
 }
+
+const LINK_BENEATH: InputWrapperProps['inputWrapperOrder'] = [
+  'label',
+  'input',
+  'error',
+  'description',
+];
+
+/** In another tab, so that this form and its upload carry on. */
+const addElsewhere = (what: string, to: string): ReactNode => (
+  <Anchor component={Link} to={to} target="_blank" size="sm">
+    Add {what} in a new tab
+  </Anchor>
+);
 
 /** What sessions and programs have in common. */
 export function ListingFields({ form, library }: Props): ReactNode {
@@ -59,11 +81,14 @@ export function ListingFields({ form, library }: Props): ReactNode {
           onChange={(event) => {
             category.onChange(event);
             topic.onChange('');
+            form.getInputProps('objective').onChange(null);
           }}
         />
         {category.value === 'yoga' ? (
           <NativeSelect
             label="Theme"
+            description={addElsewhere('a theme', '/themes')}
+            inputWrapperOrder={LINK_BENEATH}
             data={[
               { value: '', label: 'Choose a theme' },
               ...library.themes.map((theme) => theme.topic),
@@ -80,12 +105,14 @@ export function ListingFields({ form, library }: Props): ReactNode {
         />
         <NativeSelect
           label="Expert"
+          description={addElsewhere('an expert', '/experts')}
+          inputWrapperOrder={LINK_BENEATH}
           data={[
             { value: '', label: 'Choose an expert' },
             ...library.experts.map(({ id, displayName }) => ({ value: id, label: displayName })),
           ]}
           {...expert}
-          error={expert.error && 'Choose an expert, or add one under Experts first.'}
+          error={expert.error && 'Choose an expert.'}
         />
         {category.value === 'fitness' && (
           <TextInput label="Objective" list="objectives" {...optionalInput(form, 'objective')} />

@@ -9,8 +9,9 @@ import { PictureField } from '../PictureField';
 import type { SessionForm } from './values';
 
 function secondsOf(typed: string): number {
-  const parts = /^(\d{1,3}):([0-5]\d)$/.exec(typed.trim());
-  return parts ? Number(parts[1]) * 60 + Number(parts[2]) : NaN;
+  const time = typed.trim();
+  if (!/^\d{1,3}(:[0-5]\d){1,2}$/.test(time)) return NaN;
+  return time.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
 }
 
 interface PoseProps {
@@ -96,7 +97,8 @@ export function ChaptersCard({
   return (
     <Card title="Poses">
       <Text size="sm" c="dimmed" mt={-12}>
-        Each lasts until the next one starts. A new one starts where the preview is paused.
+        Each lasts until the next one starts. A new one starts where the preview is paused, and
+        saving puts them in order.
       </Text>
       {keys.map((key, index) => (
         <Pose

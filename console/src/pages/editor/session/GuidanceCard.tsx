@@ -1,4 +1,5 @@
 import { Chip, Fieldset, Group, TagsInput, Textarea, TextInput } from '@mantine/core';
+import { isMovement } from '@respite/core/catalog/library';
 import { AREAS, TRAITS, type Trait } from '@respite/core/catalog/vocabulary';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
@@ -13,6 +14,7 @@ const TRAIT_LABELS: Record<Trait, string> = {
 };
 
 export function GuidanceCard({ form }: { form: SessionForm }): ReactNode {
+  const { areas, traits, props } = form.values;
   const chips = (
     legend: string,
     path: string,
@@ -32,9 +34,9 @@ export function GuidanceCard({ form }: { form: SessionForm }): ReactNode {
   );
   return (
     <Card title="Guidance">
-      {['yoga', 'fitness'].includes(form.values.category) && (
+      {(isMovement(form.values) || [...areas, ...traits, ...props].length > 0) && (
         <>
-          {chips('Eases tightness in', 'areas', choicesOf(AREAS))}
+          {chips('Eases tightness in (choose the main area first)', 'areas', choicesOf(AREAS))}
           {chips(
             'Can be done',
             'traits',

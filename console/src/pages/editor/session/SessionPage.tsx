@@ -1,5 +1,6 @@
 import { Checkbox, SimpleGrid } from '@mantine/core';
 import { sessionDraft } from '@respite/core/catalog/drafts';
+import { isMovement } from '@respite/core/catalog/library';
 import { editorApi, type Library } from '@respite/core/editor/editor-api';
 import { useRef, type ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router';
@@ -34,7 +35,7 @@ function SessionEditor({
     onSaved: () => navigate('/sessions'),
   });
   const { form } = state;
-  const { category, chapters, published } = form.values;
+  const { chapters, published } = form.values;
   useLeaveGuard(form.isDirty);
   return (
     <Form state={state} action={published ? 'Save and publish' : 'Save as draft'}>
@@ -45,7 +46,7 @@ function SessionEditor({
         </Card>
       </SimpleGrid>
       <GuidanceCard form={form} />
-      {(['yoga', 'fitness'].includes(category) || chapters.length > 0) && (
+      {(isMovement(form.values) || chapters.length > 0) && (
         <ChaptersCard form={form} player={player} />
       )}
       <Card>
