@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../device/Picture';
 import { usePosition } from '../../services/playback/nowPlaying';
-import { alpha, makeStyles, radius, space, themes } from '../../theme';
+import { makeStyles, radius, space, themes } from '../../theme';
 import { Card } from '../Card';
 import { ProgressRing } from '../Progress';
 import { Column, Row } from '../Stack';
@@ -17,7 +17,7 @@ interface Props {
   over?: boolean;
 }
 
-export function CurrentPose({ session, over }: Props): ReactNode {
+export function CurrentPose({ session, over, brief }: Props & { brief?: boolean }): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'pose' });
   const styles = useStyles();
   const pose = poseAt(session, usePosition());
@@ -26,8 +26,8 @@ export function CurrentPose({ session, over }: Props): ReactNode {
   return (
     <Column gap="sm" style={over && styles.corner}>
       <Row gap={over ? 'sm' : 'lg'}>
-        <ProgressRing value={leftSec / lengthSec} label={t('timeLeft')} size={over ? 52 : 76}>
-          <Text variant={over ? 'chip' : 'h3'} maxFontSizeMultiplier={1.2} style={styles.figures}>
+        <ProgressRing value={leftSec / lengthSec} label={t('timeLeft')} size={over ? 64 : 76}>
+          <Text variant={over ? 'h4' : 'h3'} maxFontSizeMultiplier={1.2} style={styles.figures}>
             {formatClock(Math.ceil(leftSec))}
           </Text>
         </ProgressRing>
@@ -35,12 +35,12 @@ export function CurrentPose({ session, over }: Props): ReactNode {
           <Text variant={over ? 'micro' : 'chip'} color="brand">
             {t('count', { number, total: session.chapters.length })}
           </Text>
-          <Text variant={over ? 'label' : 'h2'} heading={2} numberOfLines={3}>
+          <Text variant={over ? 'h4' : 'h2'} heading={2} numberOfLines={3}>
             {current.title}
           </Text>
         </Column>
       </Row>
-      {current.easier && !over ? (
+      {current.easier && !brief ? (
         <Text variant="small" color="secondary">
           {t('easier', { option: current.easier })}
         </Text>
@@ -73,10 +73,11 @@ export function NextPose({ session, over }: Props): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   corner: {
-    width: 216,
+    width: 208,
     padding: space.sm,
     borderRadius: radius.card,
-    backgroundColor: alpha(colors.page, 0.88),
+    backgroundColor: colors.inset,
+    pointerEvents: 'none',
   },
   next: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
   // The figure is drawn for a light ground.

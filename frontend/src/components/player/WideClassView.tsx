@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import type { NowPlaying } from '../../services/playback/nowPlaying';
-import { alpha, makeStyles, radius, space } from '../../theme';
+import { makeStyles, radius, space } from '../../theme';
 import { Column, Row } from '../Stack';
 import { Captions } from './Captions';
 import { Options } from './Options';
@@ -45,18 +45,17 @@ export function WideClassView({ now }: { now: NowPlaying }): ReactNode {
         style={StyleSheet.absoluteFill}
       />
       <Column gap="sm" grow style={[styles.overlay, styles.open]}>
-        <Row align="flex-start" justify="space-between" style={styles.passive}>
-          <CurrentPose session={session} over />
-          <NextPose session={session} over />
+        <Row grow align="flex-start" style={styles.open}>
+          <CurrentPose session={session} over brief={now.status !== 'paused'} />
+          <Column grow gap="sm" align="flex-end" style={styles.open}>
+            <NextPose session={session} over />
+            <Row gap="none" style={[styles.panel, !shown && styles.hidden]}>
+              <MinimiseButton />
+              <CloseButton now={now} />
+            </Row>
+          </Column>
         </Row>
-        <Column align="flex-start" grow style={styles.open}>
-          <Row gap="none" style={[styles.panel, !shown && styles.hidden]}>
-            <MinimiseButton />
-            <CloseButton now={now} />
-          </Row>
-        </Column>
         <Captions session={session} plate />
-        {/* One low row, so that a pose on the floor stays in view. */}
         <Row gap="sm" style={[styles.panel, !shown && styles.hidden]}>
           <Transport now={now} compact />
           <Column grow>
@@ -73,11 +72,10 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   overlay: { padding: space.sm },
   open: { pointerEvents: 'box-none' },
-  passive: { pointerEvents: 'none' },
   panel: {
     padding: space.xs,
     borderRadius: radius.card,
-    backgroundColor: alpha(colors.page, 0.88),
+    backgroundColor: colors.inset,
   },
   hidden: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
 }));

@@ -1,8 +1,10 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNowPlaying } from '../../services/playback/nowPlaying';
 import { layout, radius, space } from '../../theme';
 
 export const TOP_BAR_HEIGHT = 56;
+const CONTROL_BAR_HEIGHT = 78;
 
 interface Stage {
   /** The picture fills the window, and the controls lie over it. */
@@ -16,13 +18,18 @@ interface Stage {
 export function useStage(): Stage {
   const window = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const paused = useNowPlaying()?.status === 'paused';
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
     paddingBottom: bottom,
     paddingLeft: left,
   };
-  if (window.width > window.height) return { wide: true, frame: { inset: 0 }, safeArea };
+  if (window.width > window.height) {
+    // People pause to study a pose, and the controls would cover one that lies on the floor.
+    const above = paused ? bottom + CONTROL_BAR_HEIGHT : 0;
+    return { wide: true, frame: { top: 0, right: 0, left: 0, bottom: above }, safeArea };
+  }
   const width = Math.min(window.width - 2 * space.sm, layout.maxWidth);
   const frame = {
     top: top + TOP_BAR_HEIGHT,

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { expanded, heldLandscape } from '../../components/player/expanded';
+import { useStage } from '../../components/player/useStage';
 import { goBack } from '../../navigation/navigate';
 import { useNowPlaying } from '../../services/playback/nowPlaying';
 import { themes } from '../../theme';
@@ -15,7 +16,9 @@ export default function Player(): ReactNode {
   const focused = useIsFocused();
   const mediaType = useNowPlaying()?.session.mediaType;
 
-  const sideways = heldLandscape.useValue() ? 'landscape' : 'all';
+  // Not 'all', which on Android follows the sensor in spite of the rotation lock.
+  const sideways = heldLandscape.useValue() ? 'landscape' : 'default';
+  const { wide } = useStage();
 
   useLayoutEffect(() => {
     expanded.set(focused);
@@ -28,8 +31,9 @@ export default function Player(): ReactNode {
     navigation.setOptions({
       orientation: isVideo ? sideways : 'portrait_up',
       autoHideHomeIndicator: isVideo,
+      statusBarHidden: isVideo && wide,
     });
-  }, [navigation, mediaType, focused, sideways]);
+  }, [navigation, mediaType, focused, sideways, wide]);
 
   return <View style={{ flex: 1, backgroundColor: themes.dark.colors.page }} />;
 }
