@@ -17,6 +17,7 @@ test.each<[Partial<Need>, string, string[]]>([
   [{ areas: ['lower-back', 'hips'] }, 'whole', []],
   [{ areas: ['lower-back'], level: 'intermediate' }, 'back2', []],
   [{ areas: ['lower-back'], level: 'advanced' }, 'back2', ['gentler']],
+  [{ areas: ['hips', 'wrists'] }, 'whole', ['partly']],
   [{ minutes: 5 }, 'desk', []],
   [{ areas: ['hips'], minutes: 5 }, 'whole', ['longer']],
   [{ areas: ['hips'], traits: ['chair'] }, 'desk', ['elsewhere']],
@@ -27,6 +28,15 @@ test.each<[Partial<Need>, string, string[]]>([
     session: { id },
     shortfalls,
   });
+});
+
+test('prefers the class that is mainly about the tight spot', () => {
+  const two = sampleLibrary([
+    sampleSession('core', { areas: ['upper-back', 'lower-back'] }),
+    sampleSession('back', { areas: ['lower-back', 'hips', 'upper-back'] }),
+  ]);
+  const need: Need = { ...anything, areas: ['lower-back'] };
+  expect(matchNeed(two, need, samplePractice([]))?.session.id).toBe('back');
 });
 
 test('prefers a class not yet done', () => {

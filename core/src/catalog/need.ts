@@ -13,7 +13,7 @@ export interface Need {
 export interface Match {
   session: Session;
   /** Where the closest class falls short of the need, so that the member is told. */
-  shortfalls: ('elsewhere' | 'longer' | 'harder' | 'gentler')[];
+  shortfalls: ('elsewhere' | 'partly' | 'longer' | 'harder' | 'gentler')[];
 }
 
 export const hasTraits = (session: Session, traits: readonly Trait[]): boolean =>
@@ -40,13 +40,15 @@ export function matchNeed(library: Library, need: Need, practice: Practice): Mat
       -eased(each),
       -above(each),
       practice.completedIds.has(each.id),
-      // Of two classes that reach the tight spot, the one that spends more of its time there.
+      // Of two classes that reach the tight spot, the one that names it first, and then the narrower.
+      each.areas.findIndex((area) => need.areas.includes(area)),
       need.areas.length > 0 && each.areas.length,
     ],
   );
   if (!session) return undefined;
   const shortfalls: Match['shortfalls'] = [];
   if (elsewhere(session)) shortfalls.push('elsewhere');
+  else if (eased(session) < need.areas.length) shortfalls.push('partly');
   if (overrun(session) > 0) shortfalls.push('longer');
   if (above(session) !== 0) shortfalls.push(above(session) > 0 ? 'harder' : 'gentler');
   return { session, shortfalls };

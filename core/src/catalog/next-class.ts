@@ -1,5 +1,5 @@
 import type { Session } from './entities';
-import { cheapest, type Library, type Practice, rankOf, sessionsOf } from './library';
+import { cheapest, type Library, type Practice, rankOf, sessionsOf, strains } from './library';
 import { type Category, type Feel, type Level, LEVELS } from './vocabulary';
 
 const STEP: Record<Feel, number> = { easy: 1, right: 0, hard: -1 };
@@ -93,6 +93,7 @@ export function nextAfter(
   const session = cheapest(candidates, (each) => {
     const done = practice.completedIds.has(each.id);
     return [
+      strains(each, practice),
       feel !== undefined && Math.abs(rankOf(each.level) - wanted),
       done,
       following.has(each) ? path.indexOf(each) : path.length,

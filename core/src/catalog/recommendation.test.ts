@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import type { Goal } from '../accounts/user';
-import { recommend } from './recommendation';
+import { recommend, sessionFor } from './recommendation';
 import { sampleLibrary, samplePractice, sampleSession } from './test/sample';
-import type { Feel } from './vocabulary';
+import type { Feel, Trait } from './vocabulary';
 
 const library = sampleLibrary([
   sampleSession('mat', { durationSec: 300 }),
@@ -42,4 +42,21 @@ test('varies from day to day, and never goes above the member’s level', () => 
 test('recommends nothing from an empty catalog', () => {
   const occasion = { day, hour: 9, goals: [] };
   expect(recommend(sampleLibrary([]), samplePractice([]), occasion)).toBeUndefined();
+});
+
+test('spares a sore joint, but does not remember a missing mat', () => {
+  const occasion = { day, hour: 9, goals: ['fitness' as const] };
+  const pick = (trait: Trait) =>
+    recommend(library, { ...samplePractice(['desk']), traits: [trait] }, occasion)?.sessionId;
+  expect([pick('no-kneeling'), pick('no-mat')]).toEqual(['memory', 'squats']);
+});
+
+test.each([
+  ['stressed', 'mat'],
+  ['scattered', 'memory'],
+  ['sluggish', 'squats'],
+  ['sleepless', 'rain'],
+] as const)('somebody %s is offered %s', (mood, id) => {
+  expect(sessionFor(library, samplePractice([]), mood)?.id).toBe(id);
+  expect(sessionFor(sampleLibrary([]), samplePractice([]), mood)).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { Goal } from '../accounts/user';
 import type { Session } from './entities';
-import { cheapest, type Library, type Practice, rankOf } from './library';
+import { cheapest, isMovement, type Library, type Practice, rankOf, strains } from './library';
 import { levelOf } from './next-class';
 import { CATEGORIES, type Category } from './vocabulary';
 
@@ -76,6 +76,7 @@ export function recommend(
   const session = cheapest(library.sessions, (each) => {
     const above = each.level ? rankOf(each.level) - (ranks.get(each.category) ?? 0) : 0;
     return [
+      strains(each, practice),
       Math.max(0, above),
       !suits(each, dayPart),
       practice.completedIds.has(each.id),
@@ -85,4 +86,29 @@ export function recommend(
     ];
   });
   return session && { sessionId: session.id, reason: goalOf(session) ?? dayPart };
+}
+
+export const MOODS = ['stressed', 'scattered', 'sluggish', 'sleepless'] as const;
+export type Mood = (typeof MOODS)[number];
+
+const REMEDIES: Record<Mood, { goal: Goal; category: Category }> = {
+  stressed: { goal: 'stress', category: 'meditation' },
+  scattered: { goal: 'focus', category: 'meditation' },
+  sluggish: { goal: 'fitness', category: 'fitness' },
+  sleepless: { goal: 'sleep', category: 'sleep' },
+};
+
+/** Something gentle for how the member feels this minute, which needs no preparation. */
+export function sessionFor(library: Library, practice: Practice, mood: Mood): Session | undefined {
+  const { goal, category } = REMEDIES[mood];
+  return cheapest(
+    library.sessions.filter((session) => serves(session, goal)),
+    (each) => [
+      strains(each, practice),
+      rankOf(each.level),
+      each.category !== category,
+      isMovement(each) && !each.traits.includes('no-mat'),
+      practice.completedIds.has(each.id),
+    ],
+  );
 }

@@ -7,6 +7,8 @@ const fixed = {
   ink: '#1A1A1A',
   scrim: '#00000080',
   flame: '#F5732F',
+  /** The shade on a cover. */
+  dusk: '#272070',
 };
 
 export const light = {

@@ -70,6 +70,7 @@ export const sampleLibrary = (sessions: Session[]): Library => libraryOf(sampleC
 export function samplePractice(completed: string[], feels: Record<string, Feel> = {}): Practice {
   return {
     completedIds: new Set(completed),
+    traits: [],
     feedback: Object.entries(feels).map(([sessionId, feel]) => ({
       sessionId,
       feel,

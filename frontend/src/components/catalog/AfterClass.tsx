@@ -1,4 +1,5 @@
 import type { Session } from '@respite/core/catalog/entities';
+import { isMovement } from '@respite/core/catalog/library';
 import { nextAfter } from '@respite/core/catalog/next-class';
 import { FEELS } from '@respite/core/catalog/vocabulary';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ import { SessionRow } from './SessionRow';
 export function DifficultyFeedback({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation('catalog');
   const given = usePractice().feedback.find(({ sessionId }) => sessionId === session.id);
-  if (!session.level || !['yoga', 'fitness'].includes(session.category)) return null;
+  if (!session.level || !isMovement(session)) return null;
   return (
     <Card style={{ gap: 6, paddingHorizontal: space.sm }}>
       <Text variant="h4" center>

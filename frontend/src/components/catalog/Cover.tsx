@@ -7,6 +7,7 @@ import { Picture } from '../../device/Picture';
 import { useCatalog } from '../../services/catalog';
 import { alpha, covers, makeStyles, radius } from '../../theme';
 import { Icon } from '../Icon';
+import { Scenery } from './Scenery';
 import { CATEGORY_ICONS } from './wording';
 
 const PAIR_OF: Record<Category, number> = {
@@ -17,10 +18,12 @@ const PAIR_OF: Record<Category, number> = {
   fitness: 4,
 };
 
+const THUMBNAIL_ICON = 28;
+
 interface Props {
   /** A session, a program, a yoga theme, or only a category. */
   item: Theme | (Pick<Session, 'category'> & Partial<Pick<Session, 'topic' | 'coverUrl'>>);
-  /** Of the icon shown when there is no picture. */
+  /** Of the icon shown when there is no picture. A cover with a larger one is a whole scene. */
   iconSize?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,7 +31,7 @@ interface Props {
 /** A picture on its theme's or category's gradient. Children lie over it, as badges. */
 export function Cover({
   item,
-  iconSize = 28,
+  iconSize = THUMBNAIL_ICON,
   style,
   children,
 }: PropsWithChildren<Props>): ReactNode {
@@ -40,8 +43,13 @@ export function Cover({
   const uri = item.coverUrl ?? themes[place]?.coverUrl;
   // A JPEG is a photograph, which fills the frame. A drawing is shown whole.
   const photo = uri?.includes('.jpg?');
+  const night = category === 'sleep';
   return (
     <Gradient colors={pair} style={[styles.cover, style]}>
+      <View style={[StyleSheet.absoluteFill, night ? styles.night : styles.haze]} />
+      {!photo && iconSize > THUMBNAIL_ICON && (
+        <Scenery night={night} variant={covers.indexOf(pair)} />
+      )}
       {uri ? (
         <Picture
           uri={uri}
@@ -58,13 +66,16 @@ export function Cover({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, dark }) => ({
   cover: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.field,
   },
+  // The pairs at full strength would glare at somebody in bed.
+  haze: { backgroundColor: dark ? alpha(colors.dusk, 0.42) : alpha(colors.white, 0.16) },
+  night: { backgroundColor: alpha(colors.black, 0.5) },
   drawing: { width: '94%', height: '94%' },
   disc: {
     height: '78%',

@@ -33,5 +33,5 @@ export function DetailPanel({
 }
 
 const styles = StyleSheet.create({
-  cover: { height: 200, borderRadius: radius.cover, marginBottom: space.xs },
+  cover: { height: 184, borderRadius: radius.cover, marginBottom: space.xs },
 });

@@ -13,12 +13,15 @@ import { PathList } from './PathList';
 import { dotted, lengthOf } from './wording';
 
 interface Props extends ComponentProps<typeof DetailPanel> {
+  /** What the page is, for its header. */
+  kind: string;
   sessions: Session[];
   next: Suggestion | undefined;
 }
 
 /** A program or a yoga theme: its sessions in order, with ticks, and a button for the next one. */
 export function PathScreen({
+  kind,
   sessions,
   next,
   children,
@@ -33,6 +36,7 @@ export function PathScreen({
   const action = next?.reason === 'again' ? 'playAgain' : done > 0 ? 'continue' : 'start';
   return (
     <Screen
+      subtitle={kind}
       footer={next && <Button icon="play" label={t(action)} onPress={() => play(next.session)} />}
     >
       <DetailPanel {...panel}>

@@ -14,7 +14,7 @@ const OUTER =
 const INNER = 'M20 24c1 3.5 6.5 6 6.5 10.5a6.5 6.2 0 0 1-13 0C13.5 30 18 28.5 20 24z';
 
 /** Springs in, and again whenever the streak changes. Reanimated stills it for reduced motion. */
-export function Flame({ streak }: { streak: number }): ReactNode {
+export function Flame({ streak, size = 45 }: { streak: number; size?: number }): ReactNode {
   const { colors } = useTheme();
   const scale = useSharedValue(1);
   useEffect(() => {
@@ -25,7 +25,7 @@ export function Flame({ streak }: { streak: number }): ReactNode {
   const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <Animated.View style={springing}>
-      <Svg width={40} height={45} viewBox="0 0 40 45">
+      <Svg width={(size * 40) / 45} height={size} viewBox="0 0 40 45">
         <Path d={OUTER} fill={streak > 0 ? colors.flame : alpha(colors.outline, 0.45)} />
         <Path d={INNER} fill={alpha(colors.white, 0.7)} />
       </Svg>

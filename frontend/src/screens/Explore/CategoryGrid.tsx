@@ -15,28 +15,36 @@ export function CategoryGrid({ library, onChoose }: Props): ReactNode {
   const { t } = useTranslation('catalog');
   const sessionsIn = (category: Category) =>
     library.sessions.filter((each) => each.category === category);
+  const theme = library.themes[1] ?? library.themes[0];
+  const others = CATEGORIES.filter((category) => category !== 'yoga').map(sessionsIn);
   return (
     <CardGrid>
-      <CoverCard
-        item={library.themes[1] ?? sessionsIn('yoga')[0] ?? { category: 'yoga' }}
-        title={t('category.yoga')}
-        line={dotted(
-          t('classes', { count: sessionsIn('yoga').length }),
-          t('yoga.themeCount', { count: library.themes.length }),
-        )}
-        onPress={() => navigate('Yoga')}
-        style={{ width: '100%' }}
-      />
-      {CATEGORIES.filter((category) => category !== 'yoga').map((category) => (
+      {theme && (
         <CoverCard
-          key={category}
-          item={sessionsIn(category)[0] ?? { category }}
-          coverHeight={96}
-          title={t(`category.${category}`)}
-          line={t('sessions', { count: sessionsIn(category).length })}
-          onPress={() => onChoose(category)}
+          item={theme}
+          title={t('category.yoga')}
+          line={dotted(
+            t('classes', { count: sessionsIn('yoga').length }),
+            t('yoga.themeCount', { count: library.themes.length }),
+          )}
+          coverHeight={140}
+          onPress={() => navigate('Yoga')}
+          style={{ width: '100%' }}
         />
-      ))}
+      )}
+      {others.map(
+        ({ 0: first, length: count }) =>
+          first && (
+            <CoverCard
+              key={first.category}
+              item={first}
+              coverHeight={96}
+              title={t(`category.${first.category}`)}
+              line={t('sessions', { count })}
+              onPress={() => onChoose(first.category)}
+            />
+          ),
+      )}
     </CardGrid>
   );
 }

@@ -2,7 +2,7 @@ import type { Library } from '@respite/core/catalog/library';
 import type { Listing } from '@respite/core/catalog/search';
 import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { NeedCard } from '../../components/catalog/NeedCard';
 import { ProgramRow } from '../../components/catalog/ProgramRow';
 import { SessionRow } from '../../components/catalog/SessionRow';
@@ -10,6 +10,7 @@ import { dotted } from '../../components/catalog/wording';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePractice } from '../../hooks/usePractice';
 import { space } from '../../theme';
 import { CategoryGrid } from './CategoryGrid';
@@ -60,6 +61,8 @@ export const Results = memo(function Results({
   const found = searching ? listings : null;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [found, selection]);
 
+  useAnnouncement(searching ? t('explore.results', { count: listings.length }) : undefined);
+
   const filters = dotted(
     length && t(`explore.lengths.${length}`),
     level && t(`level.${level}`),
@@ -103,6 +106,8 @@ export const Results = memo(function Results({
 
   return (
     <FlatList
+      // A fresh list draws its first rows alone, where a kept one would replace all five screens.
+      key={String(searching)}
       ref={list}
       data={rows}
       renderItem={({ item }) => (
@@ -115,6 +120,8 @@ export const Results = memo(function Results({
       initialNumToRender={8}
       maxToRenderPerBatch={6}
       windowSize={5}
+      // A browser takes the return to the top for a drag, and would blur the field at each key.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.row}

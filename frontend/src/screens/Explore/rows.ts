@@ -21,8 +21,10 @@ export function poolOf(
     const wanted = new Set(favouriteIds);
     return found?.filter(({ id }) => wanted.has(id)) ?? sessionsOf(library, favouriteIds);
   }
-  // A theme's own program would only repeat the theme.
-  const programs = library.programs.filter((program) => !themeOf(library, program));
+  // The program of a whole theme or objective would only repeat the heading over its sessions.
+  const programs = library.programs.filter(
+    (program) => !themeOf(library, program) && program.title !== program.objective,
+  );
   return found ?? [...programs, ...library.sessions];
 }
 

@@ -11,6 +11,7 @@ import { useOnForeground } from '../../hooks/useOnForeground';
 import { useToday } from '../../hooks/useToday';
 import { useUser } from '../../services/account';
 import { space } from '../../theme';
+import { StreakBadge } from './StreakBadge';
 
 const currentDayPart = () => dayPartOf(new Date().getHours());
 
@@ -21,17 +22,18 @@ export function GreetingCard(): ReactNode {
   const [dayPart, setDayPart] = useState(currentDayPart);
   useOnForeground(() => setDayPart(currentDayPart()));
   return (
-    <Card style={{ marginTop: space.sm, gap: space.lg }}>
+    <Card style={{ padding: space.lg }}>
       <Row>
         <Avatar name={firstName} size={48} />
         <Column gap="none" grow>
-          <Text variant="title" heading={1} numberOfLines={2}>
+          <Text variant="h4" heading={1} numberOfLines={3}>
             {t(`home.${dayPart}`, { name: firstName })}
           </Text>
           <Text variant="caption" color="secondary">
             {format(parseISO(today), 'EEEE d MMMM')}
           </Text>
         </Column>
+        <StreakBadge />
       </Row>
       <WeekStrip />
     </Card>

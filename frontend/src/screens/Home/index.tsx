@@ -3,11 +3,11 @@ import { NextAppointmentCard } from '../../components/booking/NextAppointmentCar
 import { SuggestedClassCard } from '../../components/call/SuggestedClassCard';
 import { CatalogView } from '../../components/catalog/CatalogView';
 import { ActiveChallengeCard } from '../../components/challenge/ActiveChallengeCard';
-import { StreakCard } from '../../components/progress/StreakCard';
 import { Screen } from '../../components/Screen';
 import { queryClient } from '../../services/queryClient';
 import { ContinueSection } from './ContinueSection';
 import { GreetingCard } from './GreetingCard';
+import { MoodRow } from './MoodRow';
 import { TodayCard } from './TodayCard';
 import { YogaShelf } from './YogaShelf';
 
@@ -17,11 +17,11 @@ export default function Home(): ReactNode {
       <GreetingCard />
       <NextAppointmentCard />
       <CatalogView>{() => <TodayCard />}</CatalogView>
-      <StreakCard />
-      <ContinueSection />
       <SuggestedClassCard />
-      <ActiveChallengeCard />
+      <MoodRow />
+      <ContinueSection />
       <YogaShelf />
+      <ActiveChallengeCard />
     </Screen>
   );
 }

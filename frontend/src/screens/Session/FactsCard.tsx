@@ -1,4 +1,5 @@
 import type { Session } from '@respite/core/catalog/entities';
+import { isMovement } from '@respite/core/catalog/library';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -17,8 +18,8 @@ interface Fact {
 
 export function FactsCard({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation('catalog');
-  const { category, props, objective, areas, traits, caution } = session;
-  const noProps = category === 'yoga' || category === 'fitness' ? t('session.noProps') : null;
+  const { props, objective, areas, traits, caution } = session;
+  const noProps = isMovement(session) ? t('session.noProps') : null;
   const facts: Fact[] = [
     { name: 'props', icon: 'bag-personal-outline', value: dotted(...props) || noProps },
     { name: 'objective', icon: 'flag-outline', value: objective },

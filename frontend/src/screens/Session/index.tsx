@@ -5,7 +5,7 @@ import { DifficultyFeedback } from '../../components/catalog/AfterClass';
 import { Missing } from '../../components/catalog/CatalogView';
 import { DetailPanel } from '../../components/catalog/DetailPanel';
 import { ExpertCard } from '../../components/catalog/ExpertCard';
-import { CATEGORY_ICONS, lengthOf } from '../../components/catalog/wording';
+import { dotted, lengthOf } from '../../components/catalog/wording';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { DownloadButton } from '../../components/player/DownloadButton';
@@ -23,13 +23,13 @@ export default function Session(): ReactNode {
   const { t } = useTranslation('catalog');
   const { sessionId } = useParams<'Session'>();
   const library = useCatalog().data;
-
   const done = usePractice().completedIds.has(sessionId);
   const session = library?.sessionById.get(sessionId);
   const play = usePlay(session);
   if (!library || !session) return <Missing />;
   return (
     <Screen
+      subtitle={dotted(t(`category.${session.category}`), session.topic)}
       right={<FavouriteButton sessionId={sessionId} />}
       footer={
         <Button icon="play" label={t(done ? 'playAgain' : 'play')} onPress={() => play(session)} />
@@ -39,10 +39,9 @@ export default function Session(): ReactNode {
         {done && <Pill tone="success" icon="check-circle" label={t('completed')} />}
         <Pill icon="clock-outline" label={lengthOf(t, session)} />
         {session.level && <Pill icon="stairs" label={t(`level.${session.level}`)} />}
-        <Pill tone="secondary" icon={CATEGORY_ICONS[session.category]} label={session.topic} />
       </DetailPanel>
-      {session.notice && <Notice tone="secondary" message={session.notice} />}
       <FactsCard session={session} />
+      {session.notice && <Notice tone="secondary" message={session.notice} />}
       <DownloadButton sessions={[session]} />
       {done && <DifficultyFeedback session={session} />}
       <PoseList session={session} />

@@ -9,12 +9,10 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { usePractice } from '../../hooks/usePractice';
-import { useAppSelector } from '../../store';
 
 export function FittingClasses({ library }: { library: Library }): ReactNode {
   const { t } = useTranslation('catalog');
-  const { completedIds } = usePractice();
-  const traits = useAppSelector((state) => state.catalog.traits);
+  const { completedIds, traits } = usePractice();
   const classes = library.sessions
     .filter((session) => session.category === 'yoga' && hasTraits(session, traits))
     .sort((a, b) => rankOf(a.level) - rankOf(b.level));

@@ -6,12 +6,14 @@ import { SessionRow } from '../../components/catalog/SessionRow';
 import { Notice } from '../../components/Notice';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlay } from '../../hooks/usePlay';
 
 /** The answer, which stays in view and follows every choice. */
 export function MatchCard({ match }: { match: Match | undefined }): ReactNode {
   const { t } = useTranslation('catalog');
   const play = usePlay(match?.session);
+  useAnnouncement(match ? `${t('need.match')}: ${match.session.title}` : t('yoga.noneFits'));
   if (!match) return <Notice tone="secondary" message={t('yoga.noneFits')} />;
   const { session, shortfalls } = match;
   return (

@@ -8,11 +8,11 @@ import { ChipGroup } from '../../components/catalog/ChipGroup';
 import { TraitChips } from '../../components/catalog/TraitChips';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { usePractice } from '../../hooks/usePractice';
 import { useCatalog } from '../../services/catalog';
-import { useAppSelector } from '../../store';
+import { BodyMap } from './BodyMap';
 import { MatchCard } from './MatchCard';
 
 const MINUTES = [5, 10, 20, Infinity];
@@ -32,7 +32,7 @@ export default function YogaNeed(): ReactNode {
   const { t } = useTranslation('catalog');
   const library = useCatalog().data;
   const practice = usePractice();
-  const traits = useAppSelector((state) => state.catalog.traits);
+  const { traits } = practice;
   const [areas, setAreas] = useState<Area[]>([]);
   const [minutes, setMinutes] = useState(10);
   const [chosenLevel, setLevel] = useState<Level>();
@@ -42,15 +42,20 @@ export default function YogaNeed(): ReactNode {
     <Screen title={t('need.title')} footer={library?.themes[0] && <MatchCard match={match} />}>
       <CatalogView>
         {() => (
-          <Column gap="xl">
+          <Column gap="lg">
             <Question text={t('need.where')}>
-              <ChipGroup
-                label={t('need.where')}
-                values={AREAS}
-                labelOf={(area) => t(`area.${area}`)}
-                chosen={areas}
-                onChange={setAreas}
-              />
+              <Row gap="lg">
+                <BodyMap areas={areas} />
+                <Column grow>
+                  <ChipGroup
+                    label={t('need.where')}
+                    values={AREAS}
+                    labelOf={(area) => t(`area.${area}`)}
+                    chosen={areas}
+                    onChange={setAreas}
+                  />
+                </Column>
+              </Row>
             </Question>
             <Question text={t('need.time')}>
               <Segments
