@@ -1,4 +1,4 @@
-import { boolean, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { appointments } from '../booking/tables';
 import { sessions } from '../catalog/tables';
 import { instant } from '../infra/database/columns';
@@ -15,11 +15,15 @@ export const callSeats = pgTable(
   (table) => [primaryKey({ columns: [table.appointmentId, table.role] })],
 );
 
-export const classSuggestions = pgTable('class_suggestions', {
-  appointmentId: appointment().primaryKey(),
-  sessionId: uuid()
-    .notNull()
-    .references(() => sessions.id, { onDelete: 'cascade' }),
-  suggestedAt: instant().notNull(),
-  dismissed: boolean().notNull(),
-});
+export const classSuggestions = pgTable(
+  'class_suggestions',
+  {
+    appointmentId: appointment().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    suggestedAt: instant().notNull(),
+    dismissed: boolean().notNull(),
+  },
+  (table) => [index().on(table.sessionId)],
+);

@@ -114,7 +114,10 @@ const mark = {
 export const favourites = pgTable(
   'favourites',
   { ...mark, addedAt: timestamp({ withTimezone: true }).notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.sessionId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.sessionId] }),
+    index().on(table.sessionId),
+  ],
 );
 
 export const feedback = pgTable(
@@ -124,5 +127,8 @@ export const feedback = pgTable(
     feel: text({ enum: FEELS }).notNull(),
     givenAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.sessionId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.sessionId] }),
+    index().on(table.sessionId),
+  ],
 );

@@ -45,6 +45,7 @@ export const completions = pgTable(
   (table) => [
     unique().on(table.userId, table.sessionId, table.completedAt),
     index().on(table.userId, table.localDate),
+    index().on(table.sessionId),
   ],
 );
 
@@ -64,5 +65,8 @@ export const playbackPositions = pgTable(
     played: jsonb().$type<Played>().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.sessionId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.sessionId] }),
+    index().on(table.sessionId),
+  ],
 );
