@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint, type Wire } from '../api/endpoint';
 import { byId, id, instant, listOf, requiredText, text } from '../api/fields';
+import { MAX_PICTURE_BYTES } from '../catalog/drafts';
 
 export const SPECIALTIES = [
   'stress',
@@ -26,7 +27,6 @@ export const LANGUAGES = [
 export type Language = (typeof LANGUAGES)[number];
 
 export const MAX_BIO_LENGTH = 600;
-export const MAX_PHOTO_BYTES = 5_000_000;
 
 function choiceOf<const Value extends string>(values: readonly [Value, ...Value[]]) {
   return z
@@ -93,7 +93,7 @@ export const psychologistApi = {
     path: '/me/profile/photo',
     summary: 'Replace the profile’s photo',
     access: ['psychologist'],
-    uploadLimit: MAX_PHOTO_BYTES,
+    uploadLimit: MAX_PICTURE_BYTES,
     reply: profile,
   }),
 };

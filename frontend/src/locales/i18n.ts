@@ -10,8 +10,8 @@ import { common } from './en/common';
 import { emergency } from './en/emergency';
 import { joining } from './en/joining';
 import { player } from './en/player';
-import { practice } from './en/practice';
 import { progress } from './en/progress';
+import { psychologist } from './en/psychologist';
 
 const en = {
   common,
@@ -24,8 +24,8 @@ const en = {
   emergency,
   joining,
   player,
-  practice,
   progress,
+  psychologist,
 };
 
 declare module 'i18next' {

@@ -89,8 +89,10 @@ export function sendBooking({ moving, attempt, ...body }: BookingRequest): Promi
 export function useAppointmentChange(
   change: 'cancel' | 'reopen' | 'dismissNotice',
   id: string,
+  onSuccess?: () => void,
 ): UseMutationResult<unknown, Error, void> {
   return useMutation({
+    onSuccess,
     mutationFn: () => api.call(appointmentApi[change], { params: { id } }),
     onSettled: (_, error) => (error ? void refreshBooking() : refreshBooking()),
   });

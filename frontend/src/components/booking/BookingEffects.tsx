@@ -1,12 +1,16 @@
 import { appointmentChanged, slotsChanged } from '@respite/core/booking/events';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportCrash } from '../../device/crashReports';
 import { notifications } from '../../device/notifications';
+import type { Notice } from '../../device/notifications.types';
+import { audienceOf } from '../../navigation/audience';
 import { useUser } from '../../services/account';
 import { refreshBooking, useOwnAppointments } from '../../services/appointments';
 import { queryClient } from '../../services/queryClient';
 import { clockLead } from '../../services/serverClock';
 import { useSocketConnected, useSocketEvent } from '../../services/socket';
+import { store } from '../../store';
 import { toast } from '../toast';
 import { noticeOf } from './choices';
 import { remindersFor } from './reminders';
@@ -35,12 +39,23 @@ function MemberAlerts(): ReactNode {
   const { data: own, dataUpdatedAt } = useOwnAppointments();
   const lead = queryClient.getQueryData(clockLead.queryKey) ?? 0;
 
+  const remind = useEffectEvent((notices: Notice[]) => {
+    const channel = { id: 'appointments', name: t('reminders.channel') } as const;
+    notifications.schedule(channel, notices).catch(reportCrash);
+  });
+
   // After every fetch, even an unchanged one: the phone's zone or clock may have moved.
   useEffect(() => {
-    if (!own) return;
-    const channel = { id: 'appointments', name: t('reminders.channel') } as const;
-    void notifications.schedule(channel, remindersFor(own, lead));
-  }, [own, dataUpdatedAt, lead, t]);
+    if (own) remind(remindersFor(own, lead));
+  }, [own, dataUpdatedAt, lead]);
+
+  // Removal and suspension cancel a booking, and the app can no longer fetch it to find that out.
+  useEffect(
+    () => () => {
+      if (audienceOf(store.getState()) === 'outsider') remind([]);
+    },
+    [],
+  );
 
   const cancelledId = noticeOf(own, dataUpdatedAt + lead)?.id;
   useEffect(() => {
@@ -53,7 +68,7 @@ export function BookingEffects(): ReactNode {
   const { role } = useUser();
   return (
     <>
-      {role !== 'therapist' && <LiveChanges />}
+      <LiveChanges />
       {role === 'member' && <MemberAlerts />}
     </>
   );

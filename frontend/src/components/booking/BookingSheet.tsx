@@ -2,7 +2,7 @@ import { ApiError } from '@respite/core/api/error';
 import type { Profile } from '@respite/core/booking/psychologist-api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useOwnAppointments } from '../../services/appointments';
 import { messageOf } from '../../services/errors';
@@ -32,24 +32,26 @@ export function BookingSheet({ psychologist, onClose, ...chosen }: Props): React
   const [start, setStart] = useState(chosen.start);
   const [refusedAsSecond, setRefusedAsSecond] = useState(false);
   const booking = useBooking((error) => {
-    AccessibilityInfo.announceForAccessibility(messageOf(error));
     if (error instanceof ApiError && error.code === 'already_booked') setRefusedAsSecond(true);
   });
   const code = booking.error instanceof ApiError ? booking.error.code : undefined;
   const held = refusedAsSecond ? upcomingOf(own, now) : undefined;
-  const moving = chosen.moving ?? held?.id;
+  const lost = code === 'slot_taken' || code === 'outside_booking_window';
+  useAnnouncement(lost || code === 'already_booked' ? messageOf(booking.error) : undefined);
+  // If it was cancelled while another time was being chosen, only the booking is left to do.
+  const gone = own?.some(({ id, status }) => id === chosen.moving && status !== 'booked');
+  const moving = held?.id ?? (gone ? undefined : chosen.moving);
   const close = () => (booking.isPending ? undefined : onClose());
 
   if (booking.isSuccess) return null;
-  if (code === 'slot_taken' || code === 'outside_booking_window') {
-    const lost = code === 'slot_taken' ? 'taken' : 'tooSoon';
+  if (lost) {
     return (
       <Sheet
         visible
         onClose={close}
         icon="calendar-refresh-outline"
         tone="warning"
-        title={t(`confirm.${lost}`)}
+        title={t(code === 'slot_taken' ? 'confirm.taken' : 'confirm.tooSoon')}
         footer={<Button variant="text" label={t('confirm.allTimes')} onPress={close} />}
       >
         <NearestSlots
@@ -65,7 +67,7 @@ export function BookingSheet({ psychologist, onClose, ...chosen }: Props): React
     );
   }
 
-  const step = refusedAsSecond ? 'second' : moving ? 'move' : 'book';
+  const step = held ? 'second' : moving ? 'move' : 'book';
   return (
     <Sheet
       visible

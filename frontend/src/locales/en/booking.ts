@@ -76,6 +76,7 @@ export const booking = {
     afternoon: 'Afternoon',
     evening: 'Evening',
     noneThatDay: 'Nothing is free on this day.',
+    gone: 'This psychologist no longer sees people here',
     someoneElse: 'See other psychologists',
   },
   confirm: {
@@ -116,6 +117,7 @@ export const booking = {
       '{{name}} will be told at once and offered another time. This slot becomes time off, so nobody else can book it.',
     yes: 'Yes, cancel it',
     no: 'Keep it',
+    done: 'Appointment cancelled',
   },
   appointment: {
     title: 'Appointment',
@@ -129,6 +131,7 @@ export const booking = {
     removeFromCalendar: 'Remove from calendar',
     reschedule: 'Reschedule',
     bookAgain: 'Book again',
+    closed: 'Nobody can book this slot until you reopen it',
     reopen: 'Reopen this slot',
     reopened: 'Members can book this slot again',
   },
@@ -142,7 +145,7 @@ export const booking = {
       psychologist_absent:
         'We’re sorry that you were left waiting: {{name}} could not join. It has nothing to do with you.',
       psychologist_left:
-        'We’re sorry: {{name}} no longer sees people here. You can book another psychologist.',
+        'We’re sorry: your psychologist no longer sees people here. You can book another.',
       access_paused: 'It was cancelled while your access to Respite was paused.',
     },
     psychologist: {

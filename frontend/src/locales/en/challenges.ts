@@ -32,6 +32,7 @@ export const challenges = {
     smallTeam:
       'Your team has fewer than {{minimum}} people, so teammates may be able to work out your steps from its score.',
     confirm: 'Join the challenge',
+    done: 'You have joined the challenge',
     noTeam: 'You are not in a team yet. Ask your company admin to add you to one.',
   },
   leaderboard: {
@@ -41,7 +42,7 @@ export const challenges = {
     yours: 'Your team',
     hidden: 'Not shown yet',
     place: 'Place {{place}}',
-    showAll: 'Show all {{teams}} teams',
+    more: 'Show more teams',
   },
   health: {
     store: { healthkit: 'Apple Health', health_connect: 'Health Connect' },

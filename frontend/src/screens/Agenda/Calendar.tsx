@@ -16,7 +16,7 @@ import { useWeek } from './useWeek';
 const VIEWS = ['day', 'week'] as const;
 
 export function Calendar(): ReactNode {
-  const { t } = useTranslation(['practice', 'booking']);
+  const { t } = useTranslation(['psychologist', 'booking']);
   const now = useServerNow(15_000);
   const [view, setView] = useState<(typeof VIEWS)[number]>('day');
   const [picked, setPicked] = useState<Date>();

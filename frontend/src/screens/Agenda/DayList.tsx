@@ -10,7 +10,7 @@ import type { AgendaDay } from './useWeek';
 
 export function DayList(props: AgendaDay & { brief: boolean }): ReactNode {
   const { day, appointments, freeSlots, brief } = props;
-  const { t } = useTranslation(['practice', 'booking']);
+  const { t } = useTranslation(['psychologist', 'booking']);
   const empty = appointments.length === 0;
   const free = freeSlots > 0 ? t('booking:freeSlots', { count: freeSlots }) : undefined;
   if (empty && !brief) {

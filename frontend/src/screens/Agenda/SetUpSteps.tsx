@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { navigate } from '../../navigation/navigate';
-import { usePracticeProfile, useSchedule } from '../../services/practice';
+import { usePracticeProfile } from '../../services/psychologists';
+import { useSchedule } from '../../services/schedule';
 
 /** What a new psychologist has left to do before members can find and book them. */
 export function SetUpSteps(): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   const { data: profile } = usePracticeProfile();
   const { data: schedule } = useSchedule();
   const needsProfile = profile?.specialties.length === 0 || profile?.languages.length === 0;

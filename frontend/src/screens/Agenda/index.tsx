@@ -8,12 +8,12 @@ import { Touchable } from '../../components/Touchable';
 import { navigate } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
 import { refreshBooking } from '../../services/appointments';
-import { usePracticeProfile } from '../../services/practice';
+import { usePracticeProfile } from '../../services/psychologists';
 import { Calendar } from './Calendar';
 import { SetUpSteps } from './SetUpSteps';
 
 export default function Agenda(): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   const { firstName } = useUser();
   const { data: profile } = usePracticeProfile();
   return (

@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { useAppointmentsBetween } from '../../services/appointments';
-import { useSchedule } from '../../services/practice';
+import { useSchedule } from '../../services/schedule';
 
 export interface AgendaDay {
   day: Date;

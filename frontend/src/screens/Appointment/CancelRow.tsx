@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { consequenceOf } from '../../components/booking/consequence';
 import { confirm } from '../../components/confirm';
 import { MenuRow } from '../../components/Menu';
+import { toast } from '../../components/toast';
 import { useUser } from '../../services/account';
 import { useAppointmentChange, useOwnAppointments } from '../../services/appointments';
 
@@ -16,7 +17,9 @@ export function CancelRow({ appointment, now }: Props): ReactNode {
   const { t } = useTranslation('booking');
   const { role } = useUser();
   const { data: own } = useOwnAppointments();
-  const cancel = useAppointmentChange('cancel', appointment.id);
+  const cancel = useAppointmentChange('cancel', appointment.id, () =>
+    toast.success(t('cancel.done')),
+  );
 
   async function ask() {
     const message =

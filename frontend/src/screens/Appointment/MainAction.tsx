@@ -20,7 +20,9 @@ interface Props {
 export function MainAction({ appointment, now }: Props): ReactNode {
   const { t } = useTranslation('booking');
   const { role } = useUser();
-  const reopen = useAppointmentChange('reopen', appointment.id);
+  const reopen = useAppointmentChange('reopen', appointment.id, () =>
+    toast.success(t('appointment.reopened')),
+  );
   const start = Date.parse(appointment.start);
   const state = joinState(appointment, now);
   if (state !== 'over') {
@@ -40,12 +42,15 @@ export function MainAction({ appointment, now }: Props): ReactNode {
   }
   if (!appointment.slotClosed || start - now < SHORTEST_NOTICE) return null;
   return (
-    <Button
-      label={t('appointment.reopen')}
-      busy={reopen.isPending}
-      onPress={() =>
-        reopen.mutate(undefined, { onSuccess: () => toast.success(t('appointment.reopened')) })
-      }
-    />
+    <>
+      <Text variant="caption" color="secondary" center>
+        {t('appointment.closed')}
+      </Text>
+      <Button
+        label={t('appointment.reopen')}
+        busy={reopen.isPending}
+        onPress={() => reopen.mutate()}
+      />
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
 export function OfferCard({ slots }: { slots: string[] }): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   const [first] = slots;
   return (
     <Card tone="brand">

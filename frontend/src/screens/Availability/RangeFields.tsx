@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function RangeFields({ range, onChange, children }: PropsWithChildren<Props>): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   return (
     <Row align="flex-end" gap="sm" wrap>
       {(['from', 'to'] as const).map((end) => (

@@ -8,7 +8,7 @@ import { Row } from '../../components/Stack';
 import { navigate } from '../../navigation/navigate';
 
 export function UncoveredBookings({ bookings }: { bookings: Schedule['uncovered'] }): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   if (bookings.length === 0) return null;
   return (
     <Notice tone="warning" message={t('hours.uncovered', { count: bookings.length })}>

@@ -11,8 +11,10 @@ import { Sheet } from '../../components/Sheet';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
+import { useWeeklyPreview } from '../../services/schedule';
 import { nextRange, rangeLabel, rangesOn, weekdayName, WEEKDAYS, withRanges } from './hours';
 import { RangeFields } from './RangeFields';
+import { TouchedBookings } from './TouchedBookings';
 import { useScheduleEdit } from './useScheduleEdit';
 
 interface Props {
@@ -22,14 +24,16 @@ interface Props {
 }
 
 export function WeekdaySheet({ weekday, weekly, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['practice', 'common']);
+  const { t } = useTranslation(['psychologist', 'common']);
   const [ranges, setRanges] = useState(() => rangesOn(weekly.hours, weekday));
   const [copies, setCopies] = useState<number[]>([]);
   const save = useScheduleEdit(onClose);
   const faults = ranges.map(
     (range) => weeklyRange.safeParse({ ...range, weekday }).error?.issues[0]?.message,
   );
-  const hours = withRanges(weekly.hours, [weekday, ...copies], ranges);
+  const valid = !faults.some(Boolean);
+  const draft = { ...weekly, hours: withRanges(weekly.hours, [weekday, ...copies], ranges) };
+  const touched = useWeeklyPreview(draft, valid);
   return (
     <Sheet
       visible
@@ -38,9 +42,9 @@ export function WeekdaySheet({ weekday, weekly, onClose }: Props): ReactNode {
       footer={
         <Button
           label={t('common:save')}
-          disabled={faults.some(Boolean)}
+          disabled={!valid}
           busy={save.isPending}
-          onPress={() => save.mutate({ weekly: { ...weekly, hours } })}
+          onPress={() => save.mutate({ weekly: draft })}
         />
       }
     >
@@ -77,6 +81,7 @@ export function WeekdaySheet({ weekday, weekly, onClose }: Props): ReactNode {
         chosen={copies}
         onChange={setCopies}
       />
+      <TouchedBookings bookings={touched} />
     </Sheet>
   );
 }

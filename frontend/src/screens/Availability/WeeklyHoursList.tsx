@@ -2,20 +2,17 @@ import type { WeeklyHours } from '@respite/core/booking/availability-api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { zoneLabel } from '../../components/booking/wording';
-import { Button } from '../../components/Button';
 import { MenuGroup, MenuRow } from '../../components/Menu';
-import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { deviceZone } from '../../device/locale';
 import { rangeLabel, rangesOn, weekdayName, WEEKDAYS } from './hours';
-import { useScheduleEdit } from './useScheduleEdit';
+import { OtherZoneNotice } from './OtherZoneNotice';
 import { WeekdaySheet } from './WeekdaySheet';
 
 export function WeeklyHoursList({ hours, ...saved }: WeeklyHours): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   const [editing, setEditing] = useState<number>();
-  const rezone = useScheduleEdit();
   const here = deviceZone();
   const timezone = hours.length > 0 ? saved.timezone : here;
   return (
@@ -23,17 +20,7 @@ export function WeeklyHoursList({ hours, ...saved }: WeeklyHours): ReactNode {
       <Text variant="small" color="secondary">
         {t('hours.weeklyDetail', { zone: zoneLabel(timezone) })}
       </Text>
-      {timezone !== here && (
-        <Notice icon="earth" message={t('hours.elsewhere', { zone: zoneLabel(here) })}>
-          <Button
-            compact
-            variant="outline"
-            label={t('hours.useZone', { zone: zoneLabel(here) })}
-            busy={rezone.isPending}
-            onPress={() => rezone.mutate({ weekly: { timezone: here, hours } })}
-          />
-        </Notice>
-      )}
+      {timezone !== here && <OtherZoneNotice weekly={{ timezone: here, hours }} />}
       <MenuGroup>
         {WEEKDAYS.map((weekday) => (
           <MenuRow

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function WindowList({ kind, windows }: Props): ReactNode {
-  const { t } = useTranslation(['practice', 'booking']);
+  const { t } = useTranslation(['psychologist', 'booking']);
   const [adding, setAdding] = useState(false);
   const edit = useScheduleEdit();
 

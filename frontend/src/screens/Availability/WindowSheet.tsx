@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { zoneLabel } from '../../components/booking/wording';
 import { Button } from '../../components/Button';
 import { MomentField } from '../../components/MomentField';
-import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -16,6 +15,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useOwnAppointments } from '../../services/appointments';
 import { nextRange, readWindow, type WindowDraft } from './hours';
 import { RangeFields } from './RangeFields';
+import { TouchedBookings } from './TouchedBookings';
 import { useScheduleEdit } from './useScheduleEdit';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function WindowSheet({ kind, onClose }: Props): ReactNode {
-  const { t } = useTranslation(['practice', 'common']);
+  const { t } = useTranslation(['psychologist', 'common']);
   const tomorrow = format(addDays(useServerNow(60_000), 1), 'yyyy-MM-dd');
   const timeOff = kind === 'time_off';
   const [draft, setDraft] = useState<WindowDraft>({
@@ -90,9 +90,7 @@ export function WindowSheet({ kind, onClose }: Props): ReactNode {
       <Text variant="caption" color="secondary">
         {zoneLabel()}
       </Text>
-      {touched.length > 0 && (
-        <Notice tone="warning" message={t('window.touches', { count: touched.length })} />
-      )}
+      <TouchedBookings bookings={touched} />
     </Sheet>
   );
 }

@@ -50,9 +50,9 @@ export function readWindow(draft: WindowDraft): { start: string; end: string } |
   const [start, end] = wholeDays
     ? [parseISO(day), addDays(parseISO(lastDay), 1)]
     : [at(from), at(to)];
-  if (Number.isNaN(+start + +end)) return { fault: t('practice:window.incomplete') };
+  if (Number.isNaN(+start + +end)) return { fault: t('psychologist:window.incomplete') };
   const skipped = !wholeDays && [from, to].find((time) => format(at(time), 'HH:mm') !== time);
-  if (skipped) return { fault: t('practice:window.skipped', { time: skipped }) };
+  if (skipped) return { fault: t('psychologist:window.skipped', { time: skipped }) };
   const window = { start: start.toISOString(), end: end.toISOString() };
   const fault = windowInput.safeParse(window).error?.issues[0]?.message;
   return fault ? { fault } : window;

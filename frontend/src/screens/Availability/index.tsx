@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { useSchedule } from '../../services/practice';
+import { useSchedule } from '../../services/schedule';
 import { OfferCard } from './OfferCard';
 import { UncoveredBookings } from './UncoveredBookings';
 import { WeeklyHoursList } from './WeeklyHoursList';
 import { WindowList } from './WindowList';
 
 export default function Availability(): ReactNode {
-  const { t } = useTranslation('practice');
+  const { t } = useTranslation('psychologist');
   const query = useSchedule();
   return (
     <Screen title={t('hours.title')} subtitle={t('hours.subtitle')} onRefresh={query.refetch}>

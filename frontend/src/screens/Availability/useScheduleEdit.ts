@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { toast } from '../../components/toast';
-import { editSchedule, type ScheduleEdit } from '../../services/practice';
+import { editSchedule, type ScheduleEdit } from '../../services/schedule';
 
 /** Saves an edit, and warns when it has left a booking outside the working hours. */
 export function useScheduleEdit(
@@ -11,8 +11,8 @@ export function useScheduleEdit(
     mutationFn: editSchedule,
     onSuccess(touched) {
       onSaved?.();
-      if (touched > 0) toast.info(t('practice:hours.savedTouching', { count: touched }));
-      else toast.success(t('practice:saved'));
+      if (touched > 0) toast.info(t('psychologist:hours.savedTouching', { count: touched }));
+      else toast.success(t('psychologist:saved'));
     },
   });
 }

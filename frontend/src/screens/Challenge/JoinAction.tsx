@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { Notice } from '../../components/Notice';
+import { toast } from '../../components/toast';
 import { haptics } from '../../device/haptics';
 import { useJoinChallenge } from '../../services/challenges';
 import { syncHealthNow } from '../../services/healthSync';
@@ -28,6 +29,7 @@ export function JoinAction({ challenge }: { challenge: ChallengeDetail }): React
     join.mutate(undefined, {
       onSuccess() {
         haptics.success();
+        toast.success(t('join.done'));
         void syncHealthNow();
       },
     });

@@ -12,16 +12,15 @@ import { space } from '../../theme';
 import { TeamRow } from './TeamRow';
 
 const FIRST_ROWS = 10;
+const MORE_ROWS = 50;
 
 export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): ReactNode {
   const { t } = useTranslation('challenges');
-  const [showingAll, setShowingAll] = useState(false);
+  const [shown, setShown] = useState(FIRST_ROWS);
   const { leaderboard, metric, myTeam } = challenge;
   if (leaderboard.length === 0) return null;
 
-  const rows = leaderboard.filter(
-    ({ teamId }, index) => showingAll || index < FIRST_ROWS || teamId === myTeam?.id,
-  );
+  const rows = leaderboard.filter(({ teamId }, index) => index < shown || teamId === myTeam?.id);
   const scores = leaderboard.map(({ score }) => score);
   return (
     <Section title={t('leaderboard.title')}>
@@ -44,8 +43,8 @@ export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): Reac
         {rows.length < leaderboard.length && (
           <Button
             variant="text"
-            label={t('leaderboard.showAll', { teams: leaderboard.length })}
-            onPress={() => setShowingAll(true)}
+            label={t('leaderboard.more')}
+            onPress={() => setShown(shown + MORE_ROWS)}
           />
         )}
       </Card>

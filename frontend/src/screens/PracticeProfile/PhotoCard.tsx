@@ -7,13 +7,17 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { pickPhoto } from '../../device/photoPicker';
+import { toast } from '../../components/toast';
 import { serverUrl } from '../../device/config';
-import { savePhoto } from '../../services/practice';
+import { pickPhoto } from '../../device/photoPicker';
+import { savePhoto } from '../../services/psychologists';
 
 export function PhotoCard({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation('practice');
-  const upload = useMutation({ mutationFn: savePhoto });
+  const { t } = useTranslation('psychologist');
+  const upload = useMutation({
+    mutationFn: savePhoto,
+    onSuccess: () => toast.success(t('profile.photoSaved')),
+  });
 
   async function choose() {
     const photo = await pickPhoto?.();

@@ -19,11 +19,11 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { toast } from '../../components/toast';
 import { useSubmit } from '../../hooks/useSubmit';
-import { saveProfile } from '../../services/practice';
+import { saveProfile } from '../../services/psychologists';
 import { PhotoCard } from './PhotoCard';
 
 export function ProfileForm({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation(['practice', 'booking', 'common']);
+  const { t } = useTranslation(['psychologist', 'booking', 'common']);
   const { id, photoUrl, ...values } = profile;
   const form = useForm({
     resolver: zodResolver(profileInput),

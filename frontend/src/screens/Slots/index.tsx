@@ -1,3 +1,4 @@
+import { ApiError } from '@respite/core/api/error';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingSheet } from '../../components/booking/BookingSheet';
@@ -5,6 +6,7 @@ import { NoSlots } from '../../components/booking/NoSlots';
 import { zoneLabel } from '../../components/booking/wording';
 import { Button } from '../../components/Button';
 import { CareGate } from '../../components/care/CareGate';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -22,6 +24,17 @@ export default function Slots(): ReactNode {
   const psychologist = directory.data?.find(({ id }) => id === psychologistId);
   const slots = useSlots(psychologistId);
   const [start, setStart] = useState<string>();
+  const others = {
+    label: t('slots.someoneElse'),
+    onPress: () => navigate('Psychologists', { moving }),
+  };
+  if (slots.error instanceof ApiError && slots.error.status === 404) {
+    return (
+      <Screen title={t('slots.title')}>
+        <EmptyState icon="account-search-outline" title={t('slots.gone')} action={others} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t(moving ? 'slots.moveTitle' : 'slots.title')}
@@ -41,11 +54,7 @@ export default function Slots(): ReactNode {
             free.length > 0 ? <SlotPicker slots={free} onChoose={setStart} /> : <NoSlots />
           }
         </QueryView>
-        <Button
-          variant="text"
-          label={t('slots.someoneElse')}
-          onPress={() => navigate('Psychologists', { moving })}
-        />
+        <Button variant="text" {...others} />
         {psychologist && start && (
           <BookingSheet
             psychologist={psychologist}

@@ -1,4 +1,4 @@
-export const practice = {
+export const psychologist = {
   saved: 'Saved',
   agenda: {
     title: 'Agenda',
@@ -29,12 +29,17 @@ export const practice = {
       'One booking falls outside your hours. It stands unless you open it and cancel it.',
     uncovered_other:
       '{{count}} bookings fall outside your hours. Each stands unless you open it and cancel it.',
+    touches_one:
+      'This leaves a booking outside your hours ({{when}}). It stands unless you cancel it.',
+    touches_other:
+      'This leaves {{count}} bookings outside your hours ({{when}}). Each stands unless you cancel it.',
     savedTouching_one: 'Saved. One booking now falls outside your hours, and still stands.',
     savedTouching_other: 'Saved. {{count}} bookings now fall outside your hours, and still stand.',
     weekly: 'Weekly hours',
     weeklyDetail: 'In {{zone}}. A 50-minute slot is offered every hour from each start.',
     elsewhere: 'This device is on {{zone}}. If you have moved, your hours can follow.',
-    useZone: 'Keep my hours in {{zone}}',
+    useZone: 'Switch my hours to {{zone}}',
+    switch: 'Switch anyway',
     off: 'Off',
     dayOff: 'You offer no slots on this day.',
     addRange: 'Add hours',
@@ -66,8 +71,6 @@ export const practice = {
     removeYes: 'Remove',
     incomplete: 'Fill in every field.',
     skipped: '{{time}} does not exist on this day, because the clocks go forward.',
-    touches_one: 'You have a booking in this period. It stands unless you cancel it.',
-    touches_other: 'You have {{count}} bookings in this period. Each stands unless you cancel it.',
   },
   profile: {
     title: 'Your public profile',
@@ -79,7 +82,8 @@ export const practice = {
     languages: 'Languages',
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
-    photoHint: 'JPEG, PNG or WebP, up to 5 MB. A square works best.',
+    photoHint: 'JPEG, PNG or WebP, up to 25 MB. A square works best.',
+    photoSaved: 'Your photo is on your profile',
     photoElsewhere: 'To change your photo, sign in at {{url}} in a browser.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'They have not been saved.',

@@ -4,17 +4,11 @@ import {
   type WeeklyHours,
   type WindowKind,
 } from '@respite/core/booking/availability-api';
-import {
-  psychologistApi,
-  type Profile,
-  type ProfileInput,
-} from '@respite/core/booking/psychologist-api';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from './api';
 import { keptOffline, queryClient } from './queryClient';
 
 const SCHEDULE = ['schedule'];
-const PROFILE = ['practiceProfile'];
 
 export function useSchedule(): UseQueryResult<Schedule> {
   return useQuery({
@@ -22,6 +16,22 @@ export function useSchedule(): UseQueryResult<Schedule> {
     queryFn: () => api.call(availabilityApi.get),
     ...keptOffline,
   });
+}
+
+/** The bookings that saving these hours would stop covering. */
+export async function previewWeekly(body: WeeklyHours): Promise<Schedule['uncovered']> {
+  return (await api.call(availabilityApi.previewWeekly, { body })).uncovered;
+}
+
+export function useWeeklyPreview(weekly: WeeklyHours, valid: boolean): Schedule['uncovered'] {
+  const { data = [] } = useQuery({
+    queryKey: ['weeklyPreview', weekly],
+    queryFn: () => previewWeekly(weekly),
+    enabled: valid,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return valid ? data : [];
 }
 
 export type ScheduleEdit =
@@ -42,20 +52,4 @@ export async function editSchedule(edit: ScheduleEdit): Promise<number> {
   await send(edit);
   await queryClient.invalidateQueries({ queryKey: SCHEDULE });
   return uncovered().filter((id) => !before.includes(id)).length;
-}
-
-export function usePracticeProfile(): UseQueryResult<Profile> {
-  return useQuery({
-    queryKey: PROFILE,
-    queryFn: () => api.call(psychologistApi.ownProfile),
-    ...keptOffline,
-  });
-}
-
-export async function saveProfile(body: ProfileInput): Promise<void> {
-  queryClient.setQueryData(PROFILE, await api.call(psychologistApi.saveProfile, { body }));
-}
-
-export async function savePhoto(file: Blob): Promise<void> {
-  queryClient.setQueryData(PROFILE, await api.call(psychologistApi.savePhoto, { file }));
 }
