@@ -24,6 +24,8 @@ export function useChallenge(id: string): UseQueryResult<ChallengeDetail> {
   return useQuery({
     queryKey: ['challenges', id],
     queryFn: () => api.call(challengeApi.get, { params: { id } }),
+    // No event announces a teammate's steps.
+    staleTime: 0,
     ...keptOffline,
   });
 }

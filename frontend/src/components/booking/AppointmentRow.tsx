@@ -2,6 +2,7 @@ import type { Appointment } from '@respite/core/booking/appointment-api';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { navigate } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
+import { space } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
@@ -14,7 +15,7 @@ interface Props {
   when: string;
 }
 
-/** When and with whom, over any pills. It opens the appointment. */
+/** When and with whom, over any pill. It opens the appointment. */
 export function AppointmentRow({
   appointment,
   when,
@@ -30,9 +31,7 @@ export function AppointmentRow({
           <Text variant="small" color="secondary" numberOfLines={2}>
             {person.name}
           </Text>
-        </Column>
-        <Column gap="xs" style={{ maxWidth: '40%' }}>
-          {children}
+          {children && <Row style={{ marginTop: space.sm }}>{children}</Row>}
         </Column>
         <Icon name="chevron-right" size={20} color="secondary" />
       </Row>

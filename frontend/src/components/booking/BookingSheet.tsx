@@ -87,10 +87,7 @@ export function BookingSheet({ psychologist, onClose, ...chosen }: Props): React
     >
       {held && (
         <Text color="secondary" center role="alert">
-          {t('confirm.second.why', {
-            when: shortMoment(held.start),
-            name: held.psychologist.displayName,
-          })}
+          {t('confirm.second.why', { when: shortMoment(held.start) })}
         </Text>
       )}
       <BookingTerms
@@ -99,7 +96,7 @@ export function BookingSheet({ psychologist, onClose, ...chosen }: Props): React
         replaced={own?.find(({ id }) => id === moving)}
         now={now}
       />
-      {booking.error && code !== 'already_booked' && (
+      {booking.error && !(held && code === 'already_booked') && (
         <Notice tone="error" message={messageOf(booking.error)} />
       )}
     </Sheet>

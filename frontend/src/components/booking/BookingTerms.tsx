@@ -31,10 +31,10 @@ export function BookingTerms({ psychologist, start, replaced, now }: Props): Rea
           <Column gap="none" grow>
             <Text variant="h4">{fullDay(start)}</Text>
             <Text variant="label" color="brand">
-              {sessionTimes(start)}
+              {t('confirm.times', { times: sessionTimes(start), zone: zoneLabel() })}
             </Text>
             <Text variant="small" color="secondary">
-              {t('confirm.with', { name: psychologist.displayName, zone: zoneLabel() })}
+              {t('with', { name: psychologist.displayName })}
             </Text>
           </Column>
         </Row>

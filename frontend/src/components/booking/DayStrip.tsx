@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { haptics } from '../../device/haptics';
 import { layout, makeStyles, radius, space } from '../../theme';
 import { Text } from '../Text';
@@ -11,6 +11,7 @@ import { fullDay } from './wording';
 
 const WIDE_DAY = 50;
 const GAP = 6;
+const WEEK_WIDTH = 7 * layout.touch + 6 * GAP + 2 * space.lg;
 
 interface Props {
   days: { day: Date; count: number }[];
@@ -27,6 +28,7 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
   const styles = useStyles();
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolls = days.length > 7;
+  const tight = useWindowDimensions().width < WEEK_WIDTH && !scrolls;
   const position = days.findIndex(({ day }) => isSameDay(day, selected));
   useEffect(() => {
     if (scrolls) strip.current?.scrollTo({ x: Math.max(0, position - 2) * (WIDE_DAY + GAP) });
@@ -40,7 +42,7 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
       role="radiogroup"
       aria-label={t('day')}
       style={styles.strip}
-      contentContainerStyle={styles.days}
+      contentContainerStyle={[styles.days, tight && styles.tight]}
     >
       {days.map(({ day, count }, index) => {
         const chosen = index === position;
@@ -80,12 +82,14 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
 const useStyles = makeStyles(({ colors }) => ({
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   days: { flexGrow: 1, gap: GAP, paddingHorizontal: space.lg },
+  tight: { gap: 0, paddingHorizontal: GAP },
   day: {
     flexGrow: 1,
     minWidth: layout.touch,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.page,

@@ -74,6 +74,7 @@ test.each([
 
 test('a zone is named after its place', () => {
   expect(zoneLabel('America/Argentina/Buenos_Aires')).toBe('Buenos Aires time');
+  expect(zoneLabel('UTC')).toBe('UTC');
 });
 
 test('a second late cancellation says that it reopens the first', () => {

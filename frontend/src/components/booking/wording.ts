@@ -1,3 +1,4 @@
+import type { Role } from '@respite/core/accounts/user';
 import type { Appointment } from '@respite/core/booking/appointment-api';
 import type { Profile } from '@respite/core/booking/psychologist-api';
 import { DURATION } from '@respite/core/booking/timing';
@@ -5,7 +6,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getFixedT } from 'i18next';
 import { deviceZone, formatTime } from '../../device/locale';
-import type { Role } from '@respite/core/accounts/user';
 
 type Moment = Date | string | number;
 
@@ -15,8 +15,6 @@ const t = getFixedT(null, 'booking');
 export const fullDay = (moment: Moment): string => format(moment, t('formats.fullDay'));
 
 export const shortDay = (moment: Moment): string => format(moment, t('formats.shortDay'));
-
-export const datedDay = (moment: Moment): string => format(moment, t('formats.datedDay'));
 
 /** "Today", "Tomorrow" or "Tue 2 Feb". */
 export function nearDay(moment: Moment, now: number): string {
@@ -31,11 +29,15 @@ export const nearMoment = (moment: Moment, now: number): string =>
 export const shortMoment = (moment: Moment): string =>
   t('dayAndTime', { day: shortDay(moment), time: formatTime(moment) });
 
+export const datedMoment = (moment: Moment): string =>
+  t('dayAndTime', { day: format(moment, t('formats.datedDay')), time: formatTime(moment) });
+
 export const sessionTimes = (start: string): string =>
   t('range', { from: formatTime(start), to: formatTime(Date.parse(start) + DURATION) });
 
-/** "New York time" for America/New_York. */
+/** "New York time" for America/New_York. A zone that is no place, such as UTC, keeps its name. */
 export function zoneLabel(zone = deviceZone()): string {
+  if (!zone.includes('/') || zone.startsWith('Etc/')) return zone;
   return t('zone', { place: zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ') });
 }
 

@@ -84,11 +84,11 @@ export const booking = {
     move: { title: 'Move to this time?', yes: 'Move my appointment', no: 'Keep my current time' },
     second: {
       title: 'You already have an appointment',
-      why: 'You can hold one at a time, and yours is on {{when}} with {{name}}. Move it here instead?',
+      why: 'You can hold one at a time, and yours is on {{when}}. Move it here instead?',
       yes: 'Move my appointment',
       no: 'Keep my current time',
     },
-    with: '{{name}} · {{zone}}',
+    times: '{{times}} · {{zone}}',
     terms:
       'You can move or cancel it whenever you need to. A day’s notice frees the time for someone else.',
     termsSoon:
@@ -160,7 +160,7 @@ export const booking = {
   },
   notice: {
     title: 'Your appointment was cancelled',
-    toast: 'An appointment was cancelled. See Support.',
+    toast: 'We’re sorry: your appointment was cancelled',
     rebook: 'Choose another time',
     dismiss: 'Dismiss',
   },

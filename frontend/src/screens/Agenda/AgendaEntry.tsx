@@ -16,10 +16,12 @@ import { makeStyles, space } from '../../theme';
 export function AgendaEntry({ appointment }: { appointment: Appointment }): ReactNode {
   const styles = useStyles();
   const { id, start, status, member } = appointment;
+  const from = formatTime(start);
   return (
     <Card style={styles.entry} onPress={() => navigate('Appointment', { appointmentId: id })}>
-      <Column gap="none" style={styles.times}>
-        <Text variant="label">{formatTime(start)}</Text>
+      {/* Wide enough for any time on a 12-hour or 24-hour clock, so that the bars line up. */}
+      <Column gap="none" style={{ minWidth: from.length > 5 ? 66 : 42 }}>
+        <Text variant="label">{from}</Text>
         <Text variant="caption" color="secondary">
           {formatTime(Date.parse(start) + DURATION)}
         </Text>
@@ -42,7 +44,6 @@ export function AgendaEntry({ appointment }: { appointment: Appointment }): Reac
 
 const useStyles = makeStyles(({ colors }) => ({
   entry: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  times: { minWidth: 66 },
   bar: { width: 3, alignSelf: 'stretch', borderRadius: 2, backgroundColor: colors.border },
   live: { backgroundColor: colors.brand },
 }));

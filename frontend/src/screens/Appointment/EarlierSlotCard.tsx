@@ -36,7 +36,6 @@ export function EarlierSlotCard({ appointment, now }: Props): ReactNode {
       </Column>
       <Button
         variant="outline"
-        icon="swap-horizontal"
         label={t('appointment.swap', { when: nearMoment(start, now) })}
         busy={swap.isPending}
         onPress={() => swap.mutate({ psychologistId, start, moving: id })}

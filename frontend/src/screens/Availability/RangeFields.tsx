@@ -13,20 +13,22 @@ interface Props {
 export function RangeFields({ range, onChange, children }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation('psychologist');
   return (
-    <Row align="flex-end" gap="sm" wrap>
-      {(['from', 'to'] as const).map((end) => (
-        <Column key={end} gap="xs" style={{ flexGrow: 1 }}>
-          <Text variant="chip" color="secondary" aria-hidden>
-            {t(`window.${end}`)}
-          </Text>
-          <MomentPicker
-            mode="time"
-            label={t(`window.${end}`)}
-            value={range[end]}
-            onChange={(time) => onChange({ from: range.from, to: range.to, [end]: time })}
-          />
-        </Column>
-      ))}
+    <Row align="flex-end" gap="xs">
+      <Row gap="sm" wrap style={{ flex: 1 }}>
+        {(['from', 'to'] as const).map((end) => (
+          <Column key={end} gap="xs" style={{ flexGrow: 1 }}>
+            <Text variant="chip" color="secondary" aria-hidden>
+              {t(`window.${end}`)}
+            </Text>
+            <MomentPicker
+              mode="time"
+              label={t(`window.${end}`)}
+              value={range[end]}
+              onChange={(time) => onChange({ from: range.from, to: range.to, [end]: time })}
+            />
+          </Column>
+        ))}
+      </Row>
       {children}
     </Row>
   );

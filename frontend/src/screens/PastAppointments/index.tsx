@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '../../components/booking/AppointmentRow';
 import { StatusPill } from '../../components/booking/StatusPill';
-import { datedDay } from '../../components/booking/wording';
+import { datedMoment } from '../../components/booking/wording';
 import { Card } from '../../components/Card';
 import { CareGate } from '../../components/care/CareGate';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,7 +36,7 @@ export default function PastAppointments(): ReactNode {
             ) : (
               appointments.map((appointment) => (
                 <Card key={appointment.id}>
-                  <AppointmentRow appointment={appointment} when={datedDay(appointment.start)}>
+                  <AppointmentRow appointment={appointment} when={datedMoment(appointment.start)}>
                     <StatusPill appointment={appointment} />
                   </AppointmentRow>
                 </Card>

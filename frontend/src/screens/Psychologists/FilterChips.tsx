@@ -50,7 +50,7 @@ interface Props {
 export function FilterChips({ all, filters, onChange }: Props): ReactNode {
   const { t } = useTranslation('booking');
   return (
-    <Column gap="none" style={styles.lines}>
+    <Column gap="xs" style={styles.lines}>
       <Line
         label={t('directory.topic')}
         anyLabel={t('directory.anyTopic')}

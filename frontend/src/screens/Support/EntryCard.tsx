@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -26,7 +25,6 @@ export function EntryCard({ art, title, detail, badge, onPress }: Props): ReactN
           </Text>
           {badge && <Pill icon="message-badge-outline" label={badge} />}
         </Column>
-        <Icon name="chevron-right" size={20} color="secondary" />
       </Row>
     </Card>
   );
