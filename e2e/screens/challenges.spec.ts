@@ -56,6 +56,7 @@ test('a member joins, and follows the leaderboard', async ({ page, server }) => 
     'Coming up',
     'Past',
   ]);
+  await expect(page.getByText('72,000 of 200,000 steps')).toBeVisible();
   await look(page, 'team');
 });
 

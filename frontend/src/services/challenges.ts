@@ -12,21 +12,22 @@ import {
 import { api } from './api';
 import { keptOffline, queryClient } from './queryClient';
 
+// No event announces steps that a teammate, or the member's other device, has sent.
+const alwaysRenewed = { ...keptOffline, staleTime: 0 };
+
 export async function fetchChallenges(): Promise<MemberChallenge[]> {
   return (await api.call(challengeApi.list)).items;
 }
 
 export function useChallenges(): UseQueryResult<MemberChallenge[]> {
-  return useQuery({ queryKey: ['challenges'], queryFn: fetchChallenges, ...keptOffline });
+  return useQuery({ queryKey: ['challenges'], queryFn: fetchChallenges, ...alwaysRenewed });
 }
 
 export function useChallenge(id: string): UseQueryResult<ChallengeDetail> {
   return useQuery({
     queryKey: ['challenges', id],
     queryFn: () => api.call(challengeApi.get, { params: { id } }),
-    // No event announces a teammate's steps.
-    staleTime: 0,
-    ...keptOffline,
+    ...alwaysRenewed,
   });
 }
 

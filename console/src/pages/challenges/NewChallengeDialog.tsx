@@ -1,4 +1,4 @@
-import { Group, NativeSelect, NumberInput, TextInput } from '@mantine/core';
+import { NativeSelect, NumberInput, SimpleGrid, TextInput } from '@mantine/core';
 import { challengeApi, type NewChallenge } from '@respite/core/challenges/api';
 import { lengthInDays } from '@respite/core/challenges/rules';
 import { addDays, lightFormat } from 'date-fns';
@@ -51,10 +51,10 @@ export function NewChallengeDialog({ onClose }: { onClose: () => void }): ReactN
         data={Object.entries(UNITS).map(([value, { label }]) => ({ value, label }))}
         {...getInputProps('metric')}
       />
-      <Group grow align="flex-start">
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput label="First day" type="date" {...getInputProps('startDate')} />
         <TextInput label="Last day" type="date" {...getInputProps('endDate')} />
-      </Group>
+      </SimpleGrid>
       <NumberInput
         label={`Goal per person, in ${UNITS[values.metric].name}`}
         description={dailyShare(values)}

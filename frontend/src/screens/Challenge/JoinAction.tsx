@@ -22,7 +22,7 @@ export function JoinAction({ challenge }: { challenge: ChallengeDetail }): React
     const agreed = await confirm({
       icon: 'account-group-outline',
       title: t('join.title', { team: myTeam.name }),
-      message: [t('join.shared'), warning].filter(Boolean).join('\n\n'),
+      message: [warning, t('join.shared')].filter(Boolean).join('\n\n'),
       confirmLabel: t('join.confirm'),
     });
     if (!agreed) return;
