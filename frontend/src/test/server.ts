@@ -28,17 +28,14 @@ export async function newSession(changes: Partial<SessionDraft> = {}): Promise<S
   return (await people.post('/session', null, { params: { as: JSON.stringify(changes) } })).data;
 }
 
+/** For someone who acts from another device. */
+export const clientOf = (tokens: Tokens): Client =>
+  createClient({ serverUrl, loadTokens: async () => tokens, saveTokens: async () => undefined });
+
 /** A new member who is alone in `team`, and their company's admin. */
 export async function newTeamMember(team: string): Promise<{ member: Member; admin: Client }> {
   const { member, admin } = (await people.post('/member', null, { params: { team } })).data;
-  return {
-    member,
-    admin: createClient({
-      serverUrl,
-      loadTokens: async () => admin,
-      saveTokens: async () => undefined,
-    }),
-  };
+  return { member, admin: clientOf(admin) };
 }
 
 type Care = Record<'member' | 'psychologist' | 'therapist', Member> & { appointmentId: string };

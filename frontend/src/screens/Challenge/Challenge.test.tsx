@@ -1,26 +1,25 @@
 import { challengeApi } from '@respite/core/challenges/api';
 import type { Metric } from '@respite/core/challenges/rules';
-import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays, endOfDay, lightFormat } from 'date-fns';
 import { Platform } from 'react-native';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 import { healthData } from '../../test/healthData';
-import { launchApp, openLink } from '../../test/phone';
+import { launchApp, openLink, setAppState } from '../../test/phone';
 import { newTeamMember, signInAs } from '../../test/server';
+import { press } from '../../test/user';
 
 const STORE = Platform.OS === 'ios' ? 'Apple Health' : 'Health Connect';
 const day = (offset: number) => lightFormat(addDays(new Date(), offset), 'yyyy-MM-dd');
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
+const settle = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
 /** Leaves the app, comes back, and waits until whatever that set off is done. */
 async function reopen() {
-  // The query client began to watch AppState before the harness could speak for it.
-  await act(async () => [false, true].forEach((focused) => focusManager.setFocused(focused)));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await setAppState('background');
+  await setAppState('active');
+  await settle();
 }
 
 /** A member alone in team Design joins a challenge that began three days ago. */
@@ -67,6 +66,36 @@ test('acceptance check 11: a day of 250,000 steps is stored as 100,000', async (
   const stored = await joinAndConnect('steps');
   await screen.findByText('Today: 100,000 steps');
   expect((await stored()).myTotal).toBe(100_000);
+});
+
+test('steps sync every 30 minutes in the foreground, and not in the background', async () => {
+  // The network needs real timeouts, so only the app's intervals are moved on by hand.
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const cleared = jest.spyOn(globalThis, 'clearInterval');
+  async function halfAnHourPasses() {
+    const { calls, results } = intervals.mock;
+    const isRunning = (index: number) =>
+      !cleared.mock.calls.some(([timer]) => timer === results[index]!.value);
+    const due = calls.filter(([, ms], index) => ms === 30 * 60_000 && isRunning(index));
+    await act(async () => due.forEach(([run]) => (run as () => void)()));
+    await settle();
+  }
+  healthData.record('steps', day(0), 1000);
+  const stored = await joinAndConnect('steps');
+  await screen.findByText('Today: 1,000 steps');
+  await settle();
+
+  healthData.record('steps', day(0), 2000);
+  await halfAnHourPasses();
+  await screen.findByText('Today: 2,000 steps');
+
+  await setAppState('background');
+  healthData.record('steps', day(0), 3000);
+  await halfAnHourPasses();
+  expect((await stored()).myTotal).toBe(2000);
+  await setAppState('active');
+  await screen.findByText('Today: 3,000 steps');
+  [intervals, cleared].forEach((spy) => spy.mockRestore());
 });
 
 test('revoking access stops the sync, and past entries stay', async () => {

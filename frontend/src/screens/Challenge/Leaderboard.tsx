@@ -28,7 +28,8 @@ export function Leaderboard({ challenge }: { challenge: ChallengeDetail }): Reac
         <Text variant="caption" color="secondary" style={styles.unit}>
           {t(`leaderboard.hint.${metric}`)}
         </Text>
-        <Column role="list" gap="none">
+        {/* Once joined, the screen may hold no control, and a keyboard needs one to scroll it. */}
+        <Column role="list" gap="none" tabIndex={0}>
           {rows.map((standing) => (
             <TeamRow
               key={standing.teamId}
