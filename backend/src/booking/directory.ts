@@ -14,7 +14,7 @@ import {
 } from './schedule';
 import { practices } from './tables';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 
 const findPage = prepared((db) =>
@@ -24,7 +24,7 @@ const findPage = prepared((db) =>
     .leftJoin(practices, practiceOfUser)
     .where(and(isPractising, gt(users.id, sql.placeholder('cursor'))))
     .orderBy(users.id)
-    .limit(PAGE_SIZE)
+    .limit(PAGE_SIZE + 1)
     .prepare('booking_directory'),
 );
 
@@ -34,11 +34,11 @@ export async function listPsychologists(
 ): Promise<{ items: (Profile & { nextSlot: Date | null })[]; nextCursor?: string }> {
   const now = +services.clock.now();
   const rows = await findPage(services.db).execute({ cursor, ...periodAt(now) });
-  const items = rows.map(({ profile, schedule }) => {
+  const items = rows.slice(0, PAGE_SIZE).map(({ profile, schedule }) => {
     const [next] = slotsOf(schedule, now, 1);
     return { ...withPhotoUrl(services, profile), nextSlot: next ? new Date(next) : null };
   });
-  return { items, nextCursor: items[PAGE_SIZE - 1]?.id };
+  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
 }
 
 export async function listSlots(

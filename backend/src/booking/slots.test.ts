@@ -1,6 +1,7 @@
 import { availabilityApi } from '@respite/core/booking/availability-api';
 import { psychologistApi } from '@respite/core/booking/psychologist-api';
 import { describe, expect, test } from 'vitest';
+import { users } from '../accounts/tables';
 import { pruneWindows } from './availability';
 import { at, book, offer, outcomeOf, slotsOf } from './test/actions';
 import { useScene } from './test/scene';
@@ -139,4 +140,17 @@ test('the list shows each profile with its next free slot, and no account detail
   });
   expect(items.find(({ id }) => id === idle.id)).toMatchObject({ nextSlot: null, languages: [] });
   expect(await outcomeOf(slotsOf(member, member))).toBe('404 not_found');
+});
+
+test('the list comes in pages of 50, with everyone once and no empty page', async () => {
+  const member = await scene.member();
+  const { id, email, ...colleague } = await scene.psychologist();
+  const known = (await member.call(psychologistApi.list)).items.length;
+  const more = Array.from({ length: 100 - known }, (_, n) => ({ ...colleague, email: n + email }));
+  await scene.services.db.insert(users).values(more);
+
+  const first = await member.call(psychologistApi.list);
+  const last = await member.call(psychologistApi.list, { query: { cursor: first.nextCursor } });
+  expect([first.items.length, last.nextCursor]).toEqual([50, undefined]);
+  expect(new Set([...first.items, ...last.items].map((each) => each.id)).size).toBe(100);
 });

@@ -54,6 +54,8 @@ const people = createServer((request, response) => {
     (error: unknown) => response.writeHead(500).end(String(error)),
   );
 });
+// Jest can stall for a minute while it compiles, and then reuse a connection that has just timed out.
+people.keepAliveTimeout = 0;
 await once(people.listen(0, '127.0.0.1'), 'listening');
 
 // The channel also closes when Jest is killed, so the server never outlives it.

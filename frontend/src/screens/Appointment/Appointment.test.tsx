@@ -34,7 +34,9 @@ async function bookTen() {
   const { member, admin } = await newTeamMember('Design');
   await admin.call(rosterApi.save, { body: { people: [{ email: member.user.email }] } });
   await signInAs(member);
-  await launchApp(`respite://book/${account.user.id}`);
+  await launchApp();
+  await sees(/, Ana$/);
+  await openLink(`respite://book/${account.user.id}`);
   await press('10:00');
   await press('Confirm booking');
   await expectRemindersFor(at(10));
@@ -50,7 +52,7 @@ test('reminders follow a booking that is made, moved and cancelled', async () =>
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Your appointment is booked',
   );
-  await press('Reschedule');
+  await press(/Reschedule/);
   await press('12:00');
   await press('Move my appointment');
   await expectRemindersFor(at(12));
@@ -62,14 +64,14 @@ test('reminders follow a booking that is made, moved and cancelled', async () =>
   await waitFor(() =>
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('/appointment.ics?')),
   );
-  await press('Cancel appointment');
+  await press(/Cancel appointment/);
   await press('Yes, cancel it');
   await expectNoReminders();
 });
 
 test('a psychologist’s cancellation clears them, and turns a move under way into a booking', async () => {
   const { withdraw } = await bookTen();
-  await press('Reschedule');
+  await press(/Reschedule/);
   await press('11:00');
   await screen.findByRole('button', { name: 'Move my appointment' });
   await withdraw();
