@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { meApi } from '@respite/core/accounts/me-api';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { availabilityApi } from '@respite/core/booking/availability-api';
 import { psychologistApi, type ProfileInput } from '@respite/core/booking/psychologist-api';
@@ -54,6 +55,9 @@ test('a member chooses, books, and hears of a cancellation', async ({ stage, ser
   );
   await expect(button(page, /Next free/).first()).toContainText('You met last time');
   await look(page, 'psychologists');
+  await page.getByRole('radio', { name: 'Grief' }).click();
+  await expect(button(page, /Next free/)).toHaveText([/Noor Haddad/]);
+  await page.getByRole('radio', { name: 'Any topic' }).click();
   await button(page, /^Tomás/).click();
   await expect(page.getByText(/^No slots in the next 14 days/)).toBeVisible();
   await look(page, 'slots-none');
@@ -95,6 +99,11 @@ test('a member chooses, books, and hears of a cancellation', async ({ stage, ser
   await button(page, 'Past appointments').click();
   await expect(button(page, /23 Feb 2027/)).toContainText('Completed');
   await look(page, 'past');
+
+  await psychologist.call(meApi.delete, { body: { password: psychologist.password } });
+  await button(page, /23 Feb 2027/).click();
+  await button(page, 'Book again').click();
+  await expect(page.getByText('This psychologist no longer sees people here')).toBeVisible();
 });
 
 test('a psychologist reopens a slot, edits hours and adds a photo', async ({ stage, server }) => {
@@ -135,6 +144,17 @@ test('a psychologist reopens a slot, edits hours and adds a photo', async ({ sta
   await page.getByRole('radio', { name: 'Part of a day' }).click();
   await look(page, 'time-off');
   await button(page, 'Close').click();
+
+  const hours = [{ weekday: 1, from: '06:00', to: '07:00' }];
+  await psychologist.call(availabilityApi.saveWeekly, {
+    body: { timezone: 'America/New_York', hours },
+  });
+  await button(page, 'Switch my hours to London time').click();
+  await expect(
+    page.getByText(/leaves a booking outside your hours \(Mon 1 Mar, 11:00/),
+  ).toBeVisible();
+  await button(page, 'Switch anyway').click();
+  await expect(page.getByText(/^In London time/)).toBeVisible();
 
   await page.goto(`${server.url}/practice`);
   await chooseFile(page, 'Add a photo', 'cv.png', 'Not a picture');

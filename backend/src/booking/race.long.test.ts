@@ -8,7 +8,7 @@ import { startInstance } from '../test/process';
 import { startTestServer } from '../test/server';
 import { appointments } from './tables';
 import type { Actor } from './test/actions';
-import { race } from './test/drills';
+import { mix, race } from './test/drills';
 
 const MEMBERS = 200;
 const ROUNDS = 50;
@@ -52,3 +52,19 @@ test.runIf(onPostgres)(
     expect(stored.map(({ status }) => status)).toEqual(Array(ROUNDS).fill('cancelled'));
   },
 );
+
+test.runIf(onPostgres).each([1, 2, 3])('a long mix with seed %i keeps every rule', async (seed) => {
+  const server = await startTestServer({ now: '2027-03-01T08:00Z' });
+  onTestFinished(server.stop);
+  const several = (length: number, role: 'member' | 'psychologist') =>
+    Promise.all(Array.from({ length }, () => server.addAccount(role)));
+  const answered = await mix({
+    members: await several(12, 'member'),
+    psychologists: await several(3, 'psychologist'),
+    now: +server.clock.now(),
+    seed,
+    waves: 60,
+  });
+  const kinds = ['book', 'move', 'cancel', 'withdraw', 'reopen', 'edit'];
+  expect(answered).toEqual(expect.arrayContaining(kinds.map((kind) => `${kind} ok`)));
+});
