@@ -3,15 +3,13 @@ import { t } from 'i18next';
 import { useEffect } from 'react';
 import { expanded } from '../components/player/expanded';
 import { toast } from '../components/toast';
-import { navigate } from '../navigation/navigate';
 import { startPlayback } from '../services/playback/nowPlaying';
 import { warmUp } from '../services/playback/sources';
 
 function play(session: Session): void {
   if (!startPlayback(session)) return toast.info(t('player:duringCall'));
-  // The player covers the screen by itself, so the recording need not wait for the navigator.
+  // The player covers the screen by itself, and opens its route once the recording is under way.
   expanded.set(true);
-  requestAnimationFrame(() => setTimeout(() => navigate('Player')));
 }
 
 /**

@@ -1,18 +1,22 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Video } from '../../device/video';
+import { navigate } from '../../navigation/navigate';
 import { type NowPlaying, useNowPlaying } from '../../services/playback/nowPlaying';
 import { themes } from '../../theme';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { expanded } from './expanded';
 import { FullPlayer } from './FullPlayer';
 import { usePlaybackUpkeep, usePracticeSync } from './upkeep';
+import { useOpening } from './useOpening';
 import { useStage } from './useStage';
 
 function Surface({ now }: { now: NowPlaying }): ReactNode {
   const isExpanded = expanded.useValue();
-  // The recording starts loading before the controls are drawn.
-  const showsControls = useDeferredValue(isExpanded, false);
+  const showsControls = !useOpening(now) && isExpanded;
+  useEffect(() => {
+    if (showsControls) navigate('Player');
+  }, [showsControls]);
   const { frame } = useStage();
   const { first, playback, session, status, sleepAt } = now;
   const showsPicture =
@@ -31,7 +35,7 @@ function Surface({ now }: { now: NowPlaying }): ReactNode {
           />
         )}
       </View>
-      {isExpanded && showsControls && (
+      {showsControls && (
         <ThemeScope scheme="dark">
           <View role="main" style={StyleSheet.absoluteFill}>
             <FullPlayer now={now} />
