@@ -9,7 +9,7 @@ const COMPLETE_SHARE = 0.9;
 const SLACK_SEC = 1;
 
 /** Reports arrive late and in bunches, so one may run this far ahead of the clock. */
-const JITTER_SEC = 2;
+export const JITTER_SEC = 2;
 
 export function playedSeconds(played: Played): number {
   return played.reduce((total, span) => total + span.to - span.from, 0);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { playedSeconds } from './played-time';
-import { afterReport, afterSeek, playheadAt, withSpeed } from './playhead';
+import { afterLaps, afterReport, afterSeek, playheadAt, withSpeed } from './playhead';
 
 const DURATION = 600;
 const seconds = fc.integer({ min: 1, max: 200 });
@@ -62,3 +62,15 @@ test('time spent paused does not cover a skip', () => {
 
   expect(afterReport(paused, 590, 900_000).played).toEqual([{ from: 0, to: 5 }]);
 });
+
+test.each([
+  [100, 500, 100],
+  [300, 100, 300],
+  [1000, 200, 600],
+])(
+  'a repeating player, silent for %d s from 400 s, is at %d s and has played %d',
+  (silence, at, sec) => {
+    const [head, now] = [withSpeed(playheadAt(400, []), 1, 0), silence * 1000];
+    expect(playedSeconds(afterReport(afterLaps(head, DURATION, now), at, now).played)).toBe(sec);
+  },
+);

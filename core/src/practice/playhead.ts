@@ -1,4 +1,4 @@
-import { creditMove, type Played } from './played-time';
+import { creditMove, JITTER_SEC, type Played } from './played-time';
 
 /** Follows a player's reports and works out which seconds were really played. Times are in ms. */
 export interface Playhead {
@@ -31,4 +31,14 @@ export function afterReport(head: Playhead, positionSec: number, now: number): P
   const move = { from: head.positionSec, to: positionSec };
   const played = creditMove(head.played, move, ranUntil(head, now));
   return { ...afterSeek(head, positionSec, now), played };
+}
+
+/** Moves a repeating player on through each end that it has passed with no report. */
+export function afterLaps(head: Playhead, durationSec: number, now: number): Playhead {
+  const beyondSec = ranUntil(head, now) - (durationSec - head.positionSec);
+  if (beyondSec <= JITTER_SEC) return head;
+  const atEnd = afterReport(head, durationSec, now);
+  const wholeLap = { from: 0, to: beyondSec < durationSec ? 0 : durationSec };
+  const played = creditMove(atEnd.played, wholeLap, beyondSec);
+  return { ...atEnd, played, positionSec: 0, ranSec: beyondSec % durationSec };
 }

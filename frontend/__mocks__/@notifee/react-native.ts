@@ -25,6 +25,14 @@ let service: Notification | undefined;
 export const notificationCentre = {
   scheduled: () => [...pending.values()].sort((a, b) => a.timestamp - b.timestamp),
   foregroundService: () => service,
+  /** What is due comes up, with the app in the background. */
+  async deliver() {
+    for (const [id, { notification, timestamp }] of pending) {
+      if (timestamp > Date.now()) continue;
+      pending.delete(id);
+      await listeners.background?.({ type: EventType.DELIVERED, detail: { notification } });
+    }
+  },
   async tap(notification: Notification, app: 'foreground' | 'background' | 'closed') {
     if (app === 'closed' && Platform.OS === 'android') launchedBy = notification;
     else

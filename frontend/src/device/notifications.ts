@@ -14,8 +14,12 @@ import { takingTurns } from './turns';
 /** Notifee throws on a time that is past when it gets to it. */
 const MIN_LEAD_MS = 2000;
 
+const AUDIBLE = { sound: 'default' };
+const SILENT = { importance: AndroidImportance.LOW, vibration: false };
+
 let listener: ((path: string) => void) | undefined;
 let unopenedPath: string | undefined;
+let alarm: { channel: Channel; onTime: () => Promise<void> } | null = null;
 
 /** A change takes many native calls, and two changes must not interleave theirs. */
 const inTurn = takingTurns('notifications');
@@ -29,6 +33,9 @@ function open(notification: Notification | undefined): void {
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) open(detail.notification);
+  const channelId = detail.notification?.android?.channelId;
+  // Sent even when the member has turned notifications off.
+  if (type === EventType.DELIVERED && channelId === alarm?.channel.id) await alarm?.onTime();
 }
 
 function notificationOf(channel: Channel, { title, body, path }: Omit<Notice, 'at'>): Notification {
@@ -46,10 +53,14 @@ function notificationOf(channel: Channel, { title, body, path }: Omit<Notice, 'a
   };
 }
 
-async function replace(channel: Channel, notices: Notice[]): Promise<void> {
+async function replace(
+  channel: Channel,
+  notices: Notice[],
+  manner: object = AUDIBLE,
+): Promise<void> {
   const scheduled = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications(scheduled.filter((id) => id.startsWith(channel.id)));
-  await notifee.createChannel({ ...channel, sound: 'default' });
+  await notifee.createChannel({ ...channel, ...manner });
   for (const [index, notice] of notices.entries()) {
     if (+notice.at < Date.now() + MIN_LEAD_MS) continue;
     await notifee.createTriggerNotification(
@@ -66,7 +77,7 @@ async function replace(channel: Channel, notices: Notice[]): Promise<void> {
 
 async function startMicrophoneService(channel: Channel, notice: Omit<Notice, 'at'>): Promise<void> {
   const notification = notificationOf(channel, notice);
-  await notifee.createChannel({ ...channel, importance: AndroidImportance.LOW });
+  await notifee.createChannel({ ...channel, ...SILENT });
   await notifee.displayNotification({
     ...notification,
     id: channel.id,
@@ -90,6 +101,13 @@ export const notifications: Notifications = {
   available: true,
 
   schedule: (channel, notices) => inTurn(() => replace(channel, notices)),
+
+  async setAlarm(channel, next) {
+    // iOS runs the timers of an app that is playing sound.
+    if (Platform.OS !== 'android') return;
+    alarm = next && { channel, onTime: next.onTime };
+    await inTurn(() => replace(channel, next ? [next] : [], SILENT));
+  },
 
   cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
 

@@ -7,9 +7,13 @@ export interface Notice {
   path: string;
 }
 
+export interface Alarm extends Notice {
+  onTime: () => Promise<void>;
+}
+
 /** One of Android's channels, which people can silence one by one under `name`. */
 export interface Channel {
-  id: 'practice' | 'appointments' | 'call';
+  id: 'practice' | 'appointments' | 'call' | 'sleep';
   name: string;
 }
 
@@ -18,6 +22,11 @@ export interface Notifications {
   available: boolean;
   /** Replaces all that is scheduled on the channel. Times already past are left out. */
   schedule: (channel: Channel, notices: Notice[]) => Promise<void>;
+  /**
+   * Wakes the app on a locked Android phone, with a silent notice. Android may be some minutes late.
+   * There is one alarm, which this replaces.
+   */
+  setAlarm: (channel: Channel, alarm: Alarm | null) => Promise<void>;
   /** For sign-out: removes everything, scheduled or shown. */
   cancelAll: () => Promise<void>;
   /** Reports taps, including one that started the app. Returns a function that stops listening. */

@@ -6,6 +6,7 @@ const nothing = async (): Promise<void> => undefined;
 export const notifications: Notifications = {
   available: false,
   schedule: nothing,
+  setAlarm: nothing,
   cancelAll: nothing,
   onOpen: () => () => undefined,
   holdMicrophone: async () => nothing,

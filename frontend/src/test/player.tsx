@@ -11,6 +11,8 @@ import { renderPart } from './phone';
 
 export const { disk } =
   require('react-native-fs') as typeof import('../../__mocks__/react-native-fs');
+export const { notificationCentre } =
+  require('@notifee/react-native') as typeof import('../../__mocks__/@notifee/react-native');
 const { FakePlayer } =
   require('react-native-video') as typeof import('../../__mocks__/react-native-video');
 const { setNetwork } =

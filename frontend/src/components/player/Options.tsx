@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { formatTime } from '../../device/locale';
 import type { NowPlaying } from '../../services/playback/nowPlaying';
-import { SLEEP_TIMER_MINUTES } from '../../services/playback/sleepTimer';
+import { SLEEP_TIMER_MINUTES } from '../../services/playback/SleepTimer';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { captionsToggled } from '../../store/player';
 import { Button, IconButton } from '../Button';
@@ -17,7 +17,7 @@ function SleepTimer({ now: { playback, sleepAt } }: { now: NowPlaying }): ReactN
   const { t } = useTranslation('player', { keyPrefix: 'sleep' });
   const [choosing, setChoosing] = useState(false);
   const choose = (minutes: number | null) => () => {
-    playback.setSleepTimer(minutes);
+    playback.sleepTimer.set(minutes);
     setChoosing(false);
   };
   return (

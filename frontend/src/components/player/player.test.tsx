@@ -1,7 +1,8 @@
 import type { User } from '@respite/core/accounts/user';
 import type { Session } from '@respite/core/catalog/entities';
 import { sampleSession } from '@respite/core/catalog/test/sample';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { claimAudio } from '../../services/audioOwner';
 import { startPlayback } from '../../services/playback/nowPlaying';
 import { store } from '../../store';
@@ -11,6 +12,7 @@ import {
   disk,
   freezeClock,
   mountedPlayer,
+  notificationCentre,
   openSession,
   run,
   savedState,
@@ -92,6 +94,20 @@ test('a sleep timer of 15 minutes at 23:00 repeats, fades and pauses at 23:15 wi
   await run(player, 15);
   expect(player).toMatchObject({ playing: false, volume: 1, positionSec: 300 });
   expect(queue()).toHaveLength(1);
+  await waitFor(() => expect(notificationCentre.scheduled()).toEqual([]));
+});
+
+test('with progress events frozen too, an alarm on Android or a timer on iOS stops it', async () => {
+  const player = await openDownloaded(rain);
+  await press('Sleep timer');
+  await press(/^15 minutes/);
+  await setAppState('background');
+  await run(player, 15 * 60 + 5, true);
+
+  if (Platform.OS === 'android') await act(notificationCentre.deliver);
+  else await waitFor(() => expect(player.playing).toBe(false));
+  expect(player).toMatchObject({ playing: false, positionSec: 305 });
+  expect(queue()).toMatchObject([{ localDate: '2027-02-01', minutes: 10 }]);
 });
 
 test('a sleep timer that ran out during a pause does not stop the next play', async () => {

@@ -2,13 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { rememberUser } from '../../services/account';
 import { wipeUserData } from '../../services/userData';
 import { renderPart, setAppState } from '../../test/phone';
-import { freezeClock, setOnline } from '../../test/player';
+import { freezeClock, notificationCentre, setOnline } from '../../test/player';
 import { practiseOn } from '../../test/practised';
 import { sampleMember } from '../../test/sampleMember';
 import { ReminderEffects } from './ReminderEffects';
-
-const { notificationCentre } =
-  require('@notifee/react-native') as typeof import('../../../__mocks__/@notifee/react-native');
 
 // Jest hands tests a copy of `process.env`, and only the real one sets the zone.
 const env: Record<string, string | undefined> = require('node:vm').runInThisContext('process').env;

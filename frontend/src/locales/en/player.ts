@@ -31,6 +31,7 @@ export const player = {
     explanation: 'The sound repeats until the timer ends, and fades over the last half minute.',
     minutes: '{{count}} minutes',
     off: 'No timer',
+    ended: 'The sleep timer has ended',
     goodNight: 'Sleep well',
   },
   failure: {

@@ -1,6 +1,7 @@
 import type { Session } from '@respite/core/catalog/entities';
 import type { VideoControls, VideoListener } from '../../device/video.types';
-import { volumeBefore } from './sleepTimer';
+import { Position } from './Position';
+import { SleepTimer } from './SleepTimer';
 import { forgetStream, recordingOf, sourceOf, startOf, streamOf } from './sources';
 import { failedWith, isRunning, type Observer, openingState, type PlaybackState } from './state';
 import { Tracker } from './Tracker';
@@ -13,9 +14,7 @@ export class Playback {
   private readonly observer: Observer;
   private video: VideoControls | null = null;
   private tracker: Tracker | undefined;
-  private positionSec = 0;
-  /** Reports from before a seek keep arriving for a moment after it. */
-  private leftSec: number | null = null;
+  private readonly position = new Position((sec) => this.observer.onPosition(sec));
   private speed = 0;
   private buffering = true;
   private wanted = true;
@@ -48,15 +47,23 @@ export class Playback {
     onError: () => void this.recover(),
   };
 
+  readonly sleepTimer = new SleepTimer({
+    setVolume: (volume) => this.video?.setVolume(volume),
+    onChange: (sleepAt) => this.update({ sleepAt }),
+    // If it ran out during a pause, this is someone who has just pressed play.
+    onDue: (deadline) => this.tracker?.wasRunningAt(deadline) && this.pause(),
+    reconcile: () => this.catchUp(),
+  });
+
   async open(): Promise<void> {
-    this.moveTo(0);
+    this.position.move(0);
     this.update({ status: 'loading', failure: null });
     try {
       const asked = this.state.session;
       const [{ uri, session }, start] = await Promise.all([sourceOf(asked), startOf(asked)]);
       if (this.closed) return;
       this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
-      this.moveTo(start.positionSec);
+      this.position.move(start.positionSec);
       this.update({ session, first: recordingOf(session, uri, start.positionSec) });
     } catch (error) {
       this.update(failedWith(error));
@@ -83,21 +90,16 @@ export class Playback {
 
   seek(toSec: number): void {
     const target = Math.max(0, Math.min(toSec, this.state.session.durationSec));
-    if (!this.video || target === this.positionSec) return;
+    if (!this.video || target === this.position.sec) return;
     // Both phones stop for a moment during a seek, which should not look like a pause.
     this.buffering ||= this.speed > 0;
     this.tracker?.seek(target);
     this.video.seek(target);
-    this.moveTo(target);
+    this.position.move(target);
   }
 
   skip(bySec: number): void {
-    this.seek(this.positionSec + bySec);
-  }
-
-  setSleepTimer(minutes: number | null): void {
-    this.video?.setVolume(1);
-    this.update({ sleepAt: minutes && Date.now() + minutes * 60_000 });
+    this.seek(this.position.sec + bySec);
   }
 
   /** Asks the player where it is, since progress events may stop in the background. */
@@ -116,6 +118,7 @@ export class Playback {
     this.tracker?.save();
     this.tracker = undefined;
     this.closed = true;
+    this.sleepTimer.set(null);
   }
 
   private goOn(): void {
@@ -128,28 +131,16 @@ export class Playback {
 
   private report(positionSec: number): void {
     if (this.closed || this.atEnd || this.state.status === 'failed') return;
-    this.checkSleepTimer();
-    const isNear = (sec: number | null): boolean => sec !== null && Math.abs(positionSec - sec) < 1;
-    if (isNear(this.leftSec) && !isNear(this.positionSec)) return;
-    this.leftSec = null;
-    if (positionSec > this.positionSec && this.speed > 0) {
+    const repeats = this.state.sleepAt !== null;
+    this.sleepTimer.check();
+    if (this.position.isStale(positionSec)) return;
+    if (positionSec > this.position.sec && this.speed > 0) {
       // Only past the fault, or a broken spot in a file would reload for ever.
       if (positionSec > this.failedSec + 1) this.reloads = 0;
       this.listener.onBuffering(false);
     }
-    this.tracker?.report(positionSec);
-    this.observer.onPosition((this.positionSec = positionSec));
-  }
-
-  /** A deadline checked at each report, because timers stop on a locked Android phone. */
-  private checkSleepTimer(): void {
-    const { sleepAt } = this.state;
-    if (!sleepAt) return;
-    const volume = volumeBefore(sleepAt, Date.now());
-    if (volume > 0) return this.video?.setVolume(volume);
-    // If it ran out during a pause, this is someone who has just pressed play.
-    if (this.tracker?.wasRunningAt(sleepAt)) this.pause();
-    this.setSleepTimer(null);
+    this.tracker?.report(positionSec, repeats);
+    this.position.accept(positionSec);
   }
 
   private end(): void {
@@ -166,7 +157,7 @@ export class Playback {
     const wasRunning = isRunning(this.state);
     await this.catchUp();
     this.tracker?.setSpeed((this.speed = 0));
-    this.failedSec = this.positionSec;
+    this.failedSec = this.position.sec;
     // Loading again would start a paused player by itself.
     if (wasRunning && this.reloads++ < MAX_RELOADS) return this.reload();
     this.update({ status: 'failed', failure: wasRunning ? 'unplayable' : 'interrupted' });
@@ -181,17 +172,12 @@ export class Playback {
       // The second try passes over a download, which may be what is broken.
       const uri = this.reloads > 1 ? await streamOf(session) : (await sourceOf(session)).uri;
       if (this.closed) return;
-      this.leftSec = 0;
-      this.video?.load(recordingOf(session, uri, this.positionSec));
+      this.position.move(this.position.sec, 0);
+      this.video?.load(recordingOf(session, uri, this.position.sec));
       this.video?.[this.wanted ? 'play' : 'pause']();
     } catch (error) {
       this.update(failedWith(error));
     }
-  }
-
-  private moveTo(positionSec: number): void {
-    this.leftSec = this.positionSec;
-    this.observer.onPosition((this.positionSec = positionSec));
   }
 
   private settle(): void {

@@ -7,6 +7,7 @@ import {
   secondsToComplete,
 } from '@respite/core/practice/played-time';
 import {
+  afterLaps,
   afterReport,
   afterSeek,
   type Playhead,
@@ -67,11 +68,13 @@ export class Tracker {
     this.moved = true;
   }
 
-  report(positionSec: number): void {
+  /** With `repeats`, the player starts again at each end. */
+  report(positionSec: number, repeats = false): void {
     const now = Date.now();
     const { durationSec } = this.session;
     const lackedSec = secondsToComplete(durationSec) - playedSeconds(this.head.played);
     this.moved ||= positionSec !== this.head.positionSec;
+    if (repeats) this.head = afterLaps(this.head, durationSec, now);
     this.head = afterReport(this.head, positionSec, now);
     if (!this.completion && isComplete(this.head.played, durationSec)) {
       // A locked phone may report only next morning. The class still belongs to last night.
