@@ -56,12 +56,17 @@ export async function openSession(session: Session): Promise<Player> {
   return mountedPlayer()!;
 }
 
-/** Plays a ten-minute recording for `seconds`, reporting every five unless `silent`. */
-export function run(player: Player, seconds: number, silent = false): Promise<void> {
+/** Plays a recording for `seconds`, reporting every five unless `silent`. */
+export function run(
+  player: Player,
+  seconds: number,
+  silent = false,
+  lengthSec = 600,
+): Promise<void> {
   return act(async () => {
     for (let left = seconds; left > 0; left -= 5) {
       jest.setSystemTime(Date.now() + Math.min(left, 5) * 1000);
-      player.run(Math.min(left, 5), 600, silent);
+      player.run(Math.min(left, 5), lengthSec, silent);
       await Promise.resolve();
     }
   });

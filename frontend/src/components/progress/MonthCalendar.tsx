@@ -1,10 +1,10 @@
 import { addMonths, format, lightFormat, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { useProgress } from '../../services/progress';
-import { space } from '../../theme';
+import { layout, space } from '../../theme';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { QueryView } from '../QueryView';
@@ -15,6 +15,11 @@ import { DayCell } from './DayCell';
 import { DaySheet } from './DaySheet';
 import { WeekdayNames } from './WeekdayNames';
 import { weeksOf } from './weeks';
+
+const CARD = { padding: space.sm, gap: space.sm };
+/** On a narrower phone the card gives up its margins, so that a day is still wide enough to tap. */
+const NEEDS_WIDTH = 7 * layout.touch + 2 * (CARD.padding + space.lg);
+const EDGE_TO_EDGE = { marginHorizontal: -space.lg, paddingHorizontal: space.xs, borderRadius: 0 };
 
 function MonthGrid({ month, days }: { month: string; days: string[] }): ReactNode {
   const today = useToday();
@@ -48,8 +53,9 @@ export function MonthCalendar(): ReactNode {
   const shown = addMonths(parseISO(useToday()), -monthsBack);
   const month = lightFormat(shown, 'yyyy-MM');
   const progress = useProgress(month);
+  const narrow = useWindowDimensions().width < NEEDS_WIDTH;
   return (
-    <Card style={{ padding: space.md, gap: space.sm }}>
+    <Card style={[CARD, narrow && EDGE_TO_EDGE]}>
       <Row gap="none">
         <IconButton
           icon="chevron-left"
@@ -71,7 +77,7 @@ export function MonthCalendar(): ReactNode {
           <>
             <WeekdayNames />
             <MonthGrid month={month} days={days} />
-            <Text variant="small" color="secondary" center style={{ marginBottom: space.xs }}>
+            <Text variant="small" color="secondary" center style={{ marginBottom: space.sm }}>
               {bestStreak === 0 ? t('calendar.empty') : t('calendar.days', { count: days.length })}
             </Text>
           </>
