@@ -1,6 +1,6 @@
 import type { practiceApi } from '@respite/core/practice/api';
 import { datesInMonth, streakOf } from '@respite/core/practice/streak';
-import { and, desc, eq, max, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, max, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { sessions } from '../catalog/tables';
 import type { Account } from '../infra/account';
@@ -53,8 +53,12 @@ export function completionsOf(
     .orderBy(completedAt);
 }
 
-/** One row for each session begun or completed, most recently played first. */
-export function historyOf(db: Db, userId: string): Promise<Reply<'history'>['items']> {
+/** As milliseconds, which become a Date several times faster than PostgreSQL's text does. */
+const asDate = (instant: SQLWrapper): SQL<Date> =>
+  sql`date_part('epoch', ${instant}) * 1000`.mapWith((ms: number) => new Date(Math.round(ms)));
+
+const findHistory = prepared((db) => {
+  const userId = sql.placeholder('userId');
   const done = db
     .select({ sessionId: completions.sessionId, at: max(completions.completedAt).as('at') })
     .from(completions)
@@ -66,17 +70,21 @@ export function historyOf(db: Db, userId: string): Promise<Reply<'history'>['ite
     .from(playbackPositions)
     .where(eq(playbackPositions.userId, userId))
     .as('begun');
-  const lastPlayedAt: SQL<Date> = sql`greatest(${done.at}, ${begun.updatedAt})`.mapWith(
-    completions.completedAt,
-  );
+  const lastPlayedAt = sql`greatest(${done.at}, ${begun.updatedAt})`;
   return db
     .select({
       sessionId: sql<string>`coalesce(${done.sessionId}, ${begun.sessionId})`,
-      lastCompletedAt: sql`${done.at}`.mapWith(completions.completedAt),
-      lastPlayedAt,
+      lastCompletedAt: asDate(done.at),
+      lastPlayedAt: asDate(lastPlayedAt),
       positionSec: sql<number>`coalesce(${begun.positionSec}, 0)`,
     })
     .from(done)
     .fullJoin(begun, eq(begun.sessionId, done.sessionId))
-    .orderBy(desc(lastPlayedAt));
+    .orderBy(desc(lastPlayedAt))
+    .prepare('practice_history');
+});
+
+/** One row for each session begun or completed, most recently played first. */
+export function historyOf(db: Db, userId: string): Promise<Reply<'history'>['items']> {
+  return findHistory(db).execute({ userId });
 }
