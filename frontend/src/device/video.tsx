@@ -1,6 +1,7 @@
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeVideo, {
+  type OnAudioFocusChangedData,
   type OnPlaybackStateChangedData,
   type ReactVideoSource,
   type VideoRef,
@@ -22,9 +23,12 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
   const [source] = useState(() => sourceOf(first));
   const seeking = useRef(false);
   const wantsToPlay = useRef(true);
+  const running = useRef(false);
+  const interrupted = useRef(false);
 
   const setPlaying = (playing: boolean): void => {
     wantsToPlay.current = playing;
+    interrupted.current = false;
     if (playing) player.current?.resume();
     else player.current?.pause();
   };
@@ -51,7 +55,17 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
     const bySeek = isSeeking || seeking.current;
     if (Platform.OS === 'ios' && !bySeek && isPlaying !== wantsToPlay.current)
       setPlaying(isPlaying);
+    running.current = isPlaying;
+    if (isPlaying) interrupted.current = false;
     listener.onSpeed(isPlaying ? 1 : 0);
+  };
+
+  // Android only. The library plays on through a phone call, which would count as practice.
+  const onAudioFocusChanged = ({ hasAudioFocus }: OnAudioFocusChangedData): void => {
+    if (hasAudioFocus && interrupted.current) setPlaying(true);
+    if (hasAudioFocus || !running.current) return;
+    setPlaying(false);
+    interrupted.current = true;
   };
 
   return (
@@ -75,6 +89,7 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
       onBuffer={({ isBuffering }) => listener.onBuffering(isBuffering)}
       // Neither platform's library pauses by itself when headphones are pulled out.
       onAudioBecomingNoisy={() => setPlaying(false)}
+      onAudioFocusChanged={onAudioFocusChanged}
       onEnd={() => {
         if (!repeat) setPlaying(false);
         listener.onEnd();
