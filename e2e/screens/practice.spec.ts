@@ -30,7 +30,7 @@ test.describe('on a day in March', () => {
       await signIn(page, server, member);
       await openTab(page, 'Profile');
     });
-    await page.getByText('Your calendar fills as you practise.').scrollIntoViewIfNeeded();
+    await expect(page.getByText('Your calendar fills as you practise.')).toBeInViewport();
     await look(page, 'profile-empty');
 
     for (const day of ['02', '03', '04', '05', '06', '09', '11', '15', '16', '17', '18']) {
@@ -42,10 +42,10 @@ test.describe('on a day in March', () => {
     await page.reload();
     await expect(page.getByText('11 days of practice')).toBeVisible();
     await look(page, 'profile');
-    await page.getByText('11 days of practice').scrollIntoViewIfNeeded();
-    await look(page, 'calendar');
     await lookAtSheet(page, /^Today, .* practised$/, 'day');
     await lookAtSheet(page, /Daily reminder/, 'reminder');
+    await button(page, /Delete/).scrollIntoViewIfNeeded();
+    await look(page, 'profile-end');
 
     await page.setViewportSize({ width: 320, height: 844 });
     const widthOfDay = async () => (await button(page, /^Today/).boundingBox())?.width;
@@ -80,7 +80,7 @@ test('the player and Downloads', async ({ page, server }) => {
   await play(page);
   await lookAtSheet(page, /Sleep timer/, 'sleep-timer');
   await button(page, 'Sleep timer').click();
-  await button(page, /^15 minutes/).click();
+  await page.getByRole('radio', { name: /^15 minutes/ }).click();
   await expect(button(page, /^Stops at/)).toBeVisible();
   await look(page, 'sleep');
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { NowPlaying } from '../../services/playback/nowPlaying';
 import { useTheme } from '../../theme';
 import { Cover } from '../catalog/Cover';
@@ -13,41 +14,48 @@ import { Halo } from './Halo';
 import { Page } from './Page';
 import { TopBar } from './TopBar';
 
-const DISC = 176;
+const LARGEST_DISC = 176;
 
 export function AudioView({ now }: { now: NowPlaying }): ReactNode {
   const { t } = useTranslation('catalog');
   const { colors, tints } = useTheme();
   const { session, status } = now;
+  const { height, fontScale } = useWindowDimensions();
+  const disc = Math.min(LARGEST_DISC, Math.round(height / 5 / fontScale));
   // Someone falling asleep gets no bright colour and no movement.
   const night = session.category === 'sleep';
   return (
     <Page
       top={<TopBar now={now} />}
       backdrop={night ? [colors.black, colors.black] : [tints.brand, colors.page]}
-      footer={<Controls now={now} />}
+      footer={
+        <>
+          {/* Not in what scrolls, where large text would push them out of sight. */}
+          <Captions session={session} />
+          <Controls now={now} />
+        </>
+      }
     >
       <Column grow align="center" justify="center" gap="xxl" style={{ flexBasis: 'auto' }}>
-        <Halo size={DISC} breathing={status === 'playing' && !night}>
+        <Halo size={disc} breathing={status === 'playing' && !night}>
           {night ? (
-            <IconTile name={CATEGORY_ICONS.sleep} size={DISC} round />
+            <IconTile name={CATEGORY_ICONS.sleep} size={disc} round />
           ) : (
             <Cover
               item={session}
-              iconSize={64}
-              style={{ width: DISC, height: DISC, borderRadius: DISC }}
+              iconSize={disc * 0.36}
+              style={{ width: disc, height: disc, borderRadius: disc }}
             />
           )}
         </Halo>
         <Column gap="xs">
-          <Text variant="h1" color={night ? 'secondary' : 'text'} heading={1} center>
+          <Text variant="h2" color={night ? 'secondary' : 'text'} heading={1} center>
             {session.title}
           </Text>
           <Text variant="small" color="secondary" center>
             {factsOf(t, session)}
           </Text>
         </Column>
-        <Captions session={session} />
       </Column>
     </Page>
   );

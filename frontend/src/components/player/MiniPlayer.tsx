@@ -71,8 +71,9 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    paddingRight: space.xs,
     borderRadius: radius.field,
   },
-  cover: { width: 58, height: layout.touch },
+  cover: { width: layout.touch, height: layout.touch },
   figures: { fontVariant: ['tabular-nums'] },
 }));

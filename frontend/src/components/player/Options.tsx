@@ -7,9 +7,9 @@ import { SLEEP_TIMER_MINUTES } from '../../services/playback/SleepTimer';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { captionsToggled } from '../../store/player';
 import { Button, IconButton } from '../Button';
-import { MenuGroup, MenuRow } from '../Menu';
+import { ChoiceRow } from '../ChoiceRow';
 import { Sheet } from '../Sheet';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { heldLandscape } from './expanded';
 
@@ -35,16 +35,21 @@ function SleepTimer({ now: { playback, sleepAt } }: { now: NowPlaying }): ReactN
         footer={sleepAt ? <Button variant="text" label={t('off')} onPress={choose(null)} /> : null}
       >
         <Text color="secondary">{t('explanation')}</Text>
-        <MenuGroup>
-          {SLEEP_TIMER_MINUTES.map((count) => (
-            <MenuRow
-              key={count}
-              title={t('minutes', { count })}
-              value={formatTime(Date.now() + count * 60_000)}
-              onPress={choose(count)}
-            />
-          ))}
-        </MenuGroup>
+        <Column gap="sm" role="radiogroup" aria-label={t('timer')}>
+          {SLEEP_TIMER_MINUTES.map((count) => {
+            const selected = count === playback.sleepTimer.minutes;
+            return (
+              <ChoiceRow
+                key={count}
+                role="radio"
+                label={t('minutes', { count })}
+                detail={formatTime((selected && sleepAt) || Date.now() + count * 60_000)}
+                selected={selected}
+                onPress={choose(count)}
+              />
+            );
+          })}
+        </Column>
       </Sheet>
     </>
   );

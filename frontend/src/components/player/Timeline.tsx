@@ -47,7 +47,7 @@ export function Timeline({ now: { session, playback } }: { now: NowPlaying }): R
             maximumValue={durationSec}
             tapToSeek
             thumbSize={THUMB_SIZE}
-            thumbTintColor={colors.text}
+            thumbTintColor={session.category === 'sleep' ? colors.brand : colors.text}
             minimumTrackTintColor={colors.brand}
             maximumTrackTintColor={alpha(colors.text, 0.28)}
             onSlidingStart={() => setDrag({ fromSec: positionSec, toSec: positionSec })}

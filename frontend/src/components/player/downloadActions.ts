@@ -10,7 +10,9 @@ export const bytesOf = (sessions: Session[]): number =>
 /** In the decimal units that phones use for their own storage. */
 export function formatSize(bytes: number): string {
   if (bytes >= 1e9) return t('player:downloads.gigabytes', { amount: (bytes / 1e9).toFixed(1) });
-  return t('player:downloads.megabytes', { amount: (bytes / 1e6).toFixed(bytes < 1e8 ? 1 : 0) });
+  // Rounded up, so that a small file is never called nothing.
+  const amount = (Math.ceil(bytes / 1e5) / 10).toFixed(bytes < 1e8 ? 1 : 0);
+  return t('player:downloads.megabytes', { amount });
 }
 
 export async function askToRemove(sessions: Session[]): Promise<void> {

@@ -33,6 +33,11 @@ const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('butto
 const queue = () => store.getState().player.queue;
 const queueOnDisk = async () => (await savedState()).player.queue;
 
+async function setSleepTimer(minutes: number) {
+  await press('Sleep timer');
+  await fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${minutes} minutes`) }));
+}
+
 function openDownloaded(session: Session) {
   const { id: sessionId, sizeBytes } = session;
   const localPath = `${sessionId}.mp4`;
@@ -85,8 +90,7 @@ test('locked at 30 s with no event until next morning: one completion, dated tha
 
 test('a sleep timer of 15 minutes at 23:00 repeats, fades and pauses at 23:15 with no JS timer', async () => {
   const player = await openDownloaded(rain);
-  await press('Sleep timer');
-  await press(/^15 minutes/);
+  await setSleepTimer(15);
   expect(screen.getByText('Stops at 23:15')).toBeOnTheScreen();
 
   await run(player, 14 * 60 + 45);
@@ -99,8 +103,7 @@ test('a sleep timer of 15 minutes at 23:00 repeats, fades and pauses at 23:15 wi
 
 test('with progress events frozen too, an alarm on Android or a timer on iOS stops it', async () => {
   const player = await openDownloaded(rain);
-  await press('Sleep timer');
-  await press(/^15 minutes/);
+  await setSleepTimer(15);
   await setAppState('background');
   await run(player, 15 * 60 + 5, true);
 
@@ -112,8 +115,7 @@ test('with progress events frozen too, an alarm on Android or a timer on iOS sto
 
 test('a sleep timer that ran out during a pause does not stop the next play', async () => {
   const player = await openDownloaded(rain);
-  await press('Sleep timer');
-  await press(/^5 minutes/);
+  await setSleepTimer(5);
   await act(async () => player.lockScreenPause());
   await run(player, 600);
   await act(async () => player.commands.resume());
@@ -158,6 +160,21 @@ test('a pause from the lock screen, or by pulling out headphones, holds', async 
   expect(player.playing).toBe(true);
   await act(async () => player.props.onAudioBecomingNoisy?.());
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('a phone call pauses a class that is playing, which goes on afterwards', async () => {
+  const player = await openDownloaded(yoga);
+  const setFocus = (hasAudioFocus: boolean) =>
+    act(async () => player.props.onAudioFocusChanged?.({ hasAudioFocus }));
+  await setFocus(false);
+  await run(player, 600);
+  await setFocus(true);
+  expect(player).toMatchObject({ playing: true, positionSec: 0 });
+
+  await press('Pause');
+  await setFocus(false);
+  await setFocus(true);
+  expect(player.playing).toBe(false);
 });
 
 test('a class shows its pose, the time left in it, the next one and its captions', async () => {

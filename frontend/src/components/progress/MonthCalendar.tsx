@@ -53,18 +53,28 @@ export function MonthCalendar(): ReactNode {
   const shown = addMonths(parseISO(useToday()), -monthsBack);
   const month = lightFormat(shown, 'yyyy-MM');
   const progress = useProgress(month);
+  const { data } = progress;
   const narrow = useWindowDimensions().width < NEEDS_WIDTH;
   return (
     <Card style={[CARD, narrow && EDGE_TO_EDGE]}>
-      <Row gap="none">
+      <Row gap="none" style={{ marginVertical: space.xs }}>
         <IconButton
           icon="chevron-left"
           label={t('calendar.previous')}
           onPress={() => setMonthsBack(monthsBack + 1)}
         />
-        <Text variant="h4" heading={2} center aria-live="polite" style={{ flex: 1 }}>
-          {format(shown, 'MMMM yyyy')}
-        </Text>
+        <Column gap="none" grow aria-live="polite">
+          <Text variant="h4" heading={2} center>
+            {format(shown, 'MMMM yyyy')}
+          </Text>
+          {data && (
+            <Text variant="caption" color="secondary" center>
+              {data.bestStreak === 0
+                ? t('calendar.empty')
+                : t('calendar.days', { count: data.days.length })}
+            </Text>
+          )}
+        </Column>
         <IconButton
           icon="chevron-right"
           label={t('calendar.next')}
@@ -72,14 +82,11 @@ export function MonthCalendar(): ReactNode {
           onPress={() => setMonthsBack(monthsBack - 1)}
         />
       </Row>
-      <QueryView query={progress} skeleton={<Skeleton height={290} />}>
-        {({ days, bestStreak }) => (
+      <QueryView query={progress} skeleton={<Skeleton height={256} />}>
+        {({ days }) => (
           <>
             <WeekdayNames />
             <MonthGrid month={month} days={days} />
-            <Text variant="small" color="secondary" center style={{ marginBottom: space.sm }}>
-              {bestStreak === 0 ? t('calendar.empty') : t('calendar.days', { count: days.length })}
-            </Text>
           </>
         )}
       </QueryView>

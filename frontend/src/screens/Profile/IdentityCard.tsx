@@ -6,7 +6,6 @@ import { Pill } from '../../components/Pill';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useUser } from '../../services/account';
-import { space } from '../../theme';
 
 export function IdentityCard(): ReactNode {
   const { t } = useTranslation('account');
@@ -15,21 +14,20 @@ export function IdentityCard(): ReactNode {
   return (
     <Card>
       <Row gap="lg">
-        <Avatar name={firstName} size={68} />
-        <Column gap="none" grow>
+        <Avatar name={firstName} size={64} />
+        <Column gap="xs" grow>
           <Text variant="h2" numberOfLines={2}>
             {firstName}
           </Text>
-          <Text
-            variant="small"
-            color="secondary"
-            numberOfLines={1}
-            style={{ marginBottom: space.sm }}
-          >
+          <Text variant="small" color="secondary" numberOfLines={1}>
             {email}
           </Text>
           {isPractitioner && <Pill icon="hand-heart-outline" label={t(`profile.${role}`)} />}
-          {companyName && <Pill icon="domain" label={companyName} />}
+          {companyName && (
+            <Text variant="chip" numberOfLines={2}>
+              {companyName}
+            </Text>
+          )}
         </Column>
       </Row>
     </Card>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
+import { Skeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useToday';
@@ -9,8 +10,8 @@ import { useProgress } from '../../services/progress';
 
 export function Totals(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'profile' });
-  const { data } = useProgress(useToday().slice(0, 7));
-  if (!data) return null;
+  const { data, isFetching } = useProgress(useToday().slice(0, 7));
+  if (!data) return isFetching && <Skeleton height={92} />;
   const totals = [
     ['timer-outline', t('minutes'), data.totalMinutes],
     ['calendar-check-outline', t('days'), data.days.length],
@@ -26,7 +27,7 @@ export function Totals(): ReactNode {
           style={{ flex: 1 }}
         >
           <Column gap="xs">
-            <Row justify="space-between" gap="xs">
+            <Row justify="space-between" gap="xs" wrap>
               <Text variant="figure">{value.toLocaleString()}</Text>
               <IconTile name={icon} size={34} />
             </Row>

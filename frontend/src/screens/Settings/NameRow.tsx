@@ -24,7 +24,7 @@ export function NameRow(): ReactNode {
       <MenuRow
         icon="account-outline"
         title={t('firstName')}
-        value={firstName}
+        detail={firstName}
         onPress={() => setOpen(true)}
       />
       <Sheet

@@ -21,6 +21,7 @@ interface Player {
  * stop too, so an alarm asks for one.
  */
 export class SleepTimer {
+  minutes: number | null = null;
   private readonly player: Player;
   private deadline: number | null = null;
 
@@ -30,6 +31,7 @@ export class SleepTimer {
 
   set(minutes: number | null): void {
     if (!minutes && !this.deadline) return;
+    this.minutes = minutes;
     this.deadline = minutes && Date.now() + minutes * 60_000;
     this.player.setVolume(1);
     this.player.onChange(this.deadline);
