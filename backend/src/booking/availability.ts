@@ -1,6 +1,6 @@
 import { ApiError } from '@respite/core/api/error';
 import type { availabilityApi, WeeklyHours } from '@respite/core/booking/availability-api';
-import { isWorking, mergeSpans } from '@respite/core/booking/slots';
+import { isWorking, mergeSpans, STEP, type Span } from '@respite/core/booking/slots';
 import { and, eq, gt, lt, or } from 'drizzle-orm';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
@@ -128,6 +128,17 @@ export async function previewWeeklyHours(
   return { uncovered: after.filter((booking) => !already.includes(booking)) };
 }
 
+/** The start of the merged window that is open now, if its ended parts decide its grid. */
+function keepSince(schedule: Schedule, now: number): number {
+  const anchorWith = (extra: Span[]): number => {
+    const windows = mergeSpans(windowsOf({ ...schedule, extra }, now));
+    return Math.min(now, windows.find(([, end]) => end >= now)?.[0] ?? Infinity);
+  };
+  const anchor = anchorWith(schedule.extra);
+  const shift = anchor - anchorWith(schedule.extra.filter(([, end]) => end >= now));
+  return shift % STEP === 0 ? now : anchor;
+}
+
 /** Deletes windows that are over, except those that still anchor the grid of one that is not. */
 export async function pruneWindows({ db, clock }: Services): Promise<void> {
   const now = clock.now();
@@ -137,8 +148,7 @@ export async function pruneWindows({ db, clock }: Services): Promise<void> {
     .innerJoin(users, and(eq(users.id, availability.psychologistId), isPractising))
     .where(lt(availability.end, now));
   for (const { id } of owners) {
-    const windows = mergeSpans(windowsOf(await scheduleOf(db, id, +now), +now));
-    const anchor = Math.min(+now, windows.find(([, end]) => end >= +now)?.[0] ?? Infinity);
+    const anchor = keepSince(await scheduleOf(db, id, +now), +now);
     const spent = or(
       lt(availability.end, new Date(anchor)),
       and(eq(availability.kind, 'time_off'), lt(availability.end, now)),

@@ -1,6 +1,11 @@
-import type { WeeklyHours, WeeklyRange } from '@respite/core/booking/availability-api';
+import {
+  MIDNIGHT,
+  type WeeklyHours,
+  type WeeklyRange,
+} from '@respite/core/booking/availability-api';
 import { freeSlots, type Span } from '@respite/core/booking/slots';
 import { DURATION, LONGEST_NOTICE, SHORTEST_NOTICE } from '@respite/core/booking/timing';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { prepared, type Db } from '../infra/database/db';
@@ -72,7 +77,9 @@ export async function scheduleOf(db: Db, psychologistId: string, now: number): P
 /** Weekly and extra windows, from far enough back that the grid is the same whenever it is asked. */
 export function windowsOf(schedule: Schedule, now: number): Span[] {
   const since = schedule.extra.reduce((earliest, [start]) => Math.min(earliest, start), now);
-  return weeklyWindows(schedule, [since, now + LONGEST_NOTICE]).concat(schedule.extra);
+  // Hours that reach midnight may merge with the next day's, and so on through the week.
+  const chain = schedule.hours.some(({ to }) => to === MIDNIGHT) ? millisecondsInWeek : 0;
+  return weeklyWindows(schedule, [since - chain, now + LONGEST_NOTICE]).concat(schedule.extra);
 }
 
 export function slotsOf(schedule: Schedule, now: number, limit?: number): number[] {

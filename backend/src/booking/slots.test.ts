@@ -29,6 +29,34 @@ describe('weekly hours', () => {
     }
   });
 
+  test.each(['24:00', '00:00'])('can end at %s, and merge with the next day’s', async (to) => {
+    const [member, psychologist] = await scene.pair();
+    const hours = [
+      { weekday: 1, from: '22:30', to },
+      ...[2, 3, 4].map((weekday) => ({ weekday, from: '00:00', to })),
+      { weekday: 5, from: '00:00', to: '02:00' },
+      { weekday: 6, from: '23:00', to },
+    ];
+    await psychologist.call(availabilityApi.saveWeekly, { body: { timezone: 'UTC', hours } });
+    scene.setTime('03-04T21:00');
+    expect((await slotsOf(member, psychologist)).slice(0, 4)).toEqual([
+      '03-04T23:30',
+      '03-05T00:30',
+      '03-06T23:00',
+      '03-08T22:30',
+    ]);
+  });
+
+  test('that never end leave no spent window behind', async () => {
+    const psychologist = await scene.psychologist(['03-01T09:20', '03-01T12:00']);
+    const hours = everyDay('00:00', '24:00');
+    await psychologist.call(availabilityApi.saveWeekly, { body: { timezone: 'UTC', hours } });
+    scene.setTime('03-02T08:10');
+    await pruneWindows(scene.services);
+    expect(await scene.storedWindows(psychologist)).toBe(0);
+    expect((await slotsOf(await scene.member(), psychologist))[0]).toBe('03-02T11:00');
+  });
+
   test('every viewer gets the same instants, whatever their zone or the time of asking', async () => {
     const psychologist = await scene.psychologist(['03-02T08:00', '03-02T10:00']);
     const inKolkata = await scene.member({ timezone: 'Asia/Kolkata' });

@@ -40,7 +40,7 @@ export function weeklyWindows({ timezone, hours }: WeeklyHours, [since, until]: 
   const ranges = hours.map(({ weekday, from, to }) => ({
     weekday,
     from: sinceMidnight(from),
-    to: sinceMidnight(to),
+    to: sinceMidnight(to) || DAY,
   }));
   const zone = timezone.toLowerCase();
   const windows: Span[] = [];

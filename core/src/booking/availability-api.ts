@@ -10,9 +10,17 @@ export const MAX_RANGES_A_DAY = 12;
 const MAX_WINDOW_DAYS = 366;
 const ENDS_FIRST = 'The end must be after the start.';
 
+/** As an end, the midnight that closes the day. */
+export const MIDNIGHT = '00:00';
+
+const endTime = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Use a time such as 17:30.')
+  .overwrite((time) => (time === '24:00' ? MIDNIGHT : time));
+
 export const weeklyRange = z
-  .object({ weekday: z.int().min(1).max(7), from: timeOfDay, to: timeOfDay })
-  .refine(({ from, to }) => from < to, { error: ENDS_FIRST, path: ['to'] });
+  .object({ weekday: z.int().min(1).max(7), from: timeOfDay, to: endTime })
+  .refine(({ from, to }) => from < to || to === MIDNIGHT, { error: ENDS_FIRST, path: ['to'] });
 export type WeeklyRange = Wire<typeof weeklyRange>;
 
 const weeklyHours = z.object({

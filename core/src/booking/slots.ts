@@ -4,7 +4,7 @@ import { DURATION, LONGEST_NOTICE, SHORTEST_NOTICE } from './timing';
 /** From `start` up to, and not including, `end`, in milliseconds since 1970. */
 export type Span = readonly [start: number, end: number];
 
-const STEP = millisecondsInHour;
+export const STEP = millisecondsInHour;
 
 /** The same time in order, with spans that overlap or touch joined into one. */
 export function mergeSpans(spans: readonly Span[]): Span[] {

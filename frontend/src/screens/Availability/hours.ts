@@ -1,4 +1,4 @@
-import { windowInput, type WeeklyRange } from '@respite/core/booking/availability-api';
+import { MIDNIGHT, windowInput, type WeeklyRange } from '@respite/core/booking/availability-api';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -47,9 +47,10 @@ export interface WindowDraft extends Range {
 export function readWindow(draft: WindowDraft): { start: string; end: string } | { fault: string } {
   const { wholeDays, day, lastDay, from, to } = draft;
   const at = (time: string): Date => parseISO(`${day}T${time}`);
+  const endOf = (date: string): Date => addDays(parseISO(date), 1);
   const [start, end] = wholeDays
-    ? [parseISO(day), addDays(parseISO(lastDay), 1)]
-    : [at(from), at(to)];
+    ? [parseISO(day), endOf(lastDay)]
+    : [at(from), to === MIDNIGHT ? endOf(day) : at(to)];
   if (Number.isNaN(+start + +end)) return { fault: t('psychologist:window.incomplete') };
   const skipped = !wholeDays && [from, to].find((time) => format(at(time), 'HH:mm') !== time);
   if (skipped) return { fault: t('psychologist:window.skipped', { time: skipped }) };
