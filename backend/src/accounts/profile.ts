@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { User } from '@respite/core/accounts/user';
-import { type Db, only } from '../infra/database/db';
+import { type Db, only, prepared } from '../infra/database/db';
 import { knownZone } from '../infra/zones';
 import { companies, type UserRow, users } from './tables';
 
@@ -8,14 +8,17 @@ export async function userRowOf(db: Db, userId: string): Promise<UserRow> {
   return only(await db.select().from(users).where(eq(users.id, userId)));
 }
 
+const findProfile = prepared((db) =>
+  db
+    .select({ user: users, companyName: companies.name })
+    .from(users)
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('profile_of_user'),
+);
+
 export async function profileOf(db: Db, userId: string): Promise<User> {
-  const { user, companyName } = only(
-    await db
-      .select({ user: users, companyName: companies.name })
-      .from(users)
-      .leftJoin(companies, eq(companies.id, users.companyId))
-      .where(eq(users.id, userId)),
-  );
+  const { user, companyName } = only(await findProfile(db).execute({ userId }));
   // Having a code shows that Support was used, which is part of what a seal hides.
   return {
     ...user,

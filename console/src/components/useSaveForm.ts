@@ -5,7 +5,7 @@ import type { SubmitEventHandler } from 'react';
 import type * as z from 'zod';
 import { changed } from '../api/hooks';
 
-interface Options<Values> {
+export interface SaveOptions<Values> {
   /** The route's own schema, so that each rule is declared once. */
   schema: z.ZodType;
   initialValues: Values;
@@ -23,7 +23,7 @@ export interface SaveForm<Values> {
   error: Error | null;
 }
 
-export function useSaveForm<Values extends object>(options: Options<Values>): SaveForm<Values> {
+export function useSaveForm<Values extends object>(options: SaveOptions<Values>): SaveForm<Values> {
   const { schema, initialValues, save, done, onSaved } = options;
   const form = useForm<Values>({ initialValues, validate: schemaResolver(schema, { sync: true }) });
   const focus = (field = ''): void => form.getInputNode(field)?.focus();

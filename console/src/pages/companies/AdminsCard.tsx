@@ -1,63 +1,22 @@
-import { Badge, Button, TextInput } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { companyApi } from '@respite/core/companies/company-api';
 import { IconShieldCheck } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
-import { useAction, useApi } from '../../api/hooks';
+import { useApi } from '../../api/hooks';
+import { AccessTable, INVITATION_SENT } from '../../components/AccessTable';
 import { Card } from '../../components/Card';
-import { confirm } from '../../components/confirm';
-import { DataTable } from '../../components/DataTable';
 import { Empty } from '../../components/Empty';
-import { FormDialog } from '../../components/FormDialog';
+import { FieldDialog } from '../../components/FieldDialog';
 import { Loaded } from '../../components/Loaded';
-import { RowMenu } from '../../components/RowMenu';
-import { useSaveForm } from '../../components/useSaveForm';
-import { useAccount } from '../../frame/account';
-
-type Invite = (email: string) => Promise<unknown>;
-
-function InviteDialog({ invite, onClose }: { invite: Invite; onClose: () => void }): ReactNode {
-  const state = useSaveForm({
-    schema: companyApi.inviteAdmin.body,
-    initialValues: { email: '' },
-    save: ({ email }) => invite(email),
-    done: 'The invitation is on its way.',
-    onSaved: onClose,
-  });
-  return (
-    <FormDialog title="Invite an admin" action="Send invitation" state={state} onClose={onClose}>
-      <TextInput
-        label="E-mail"
-        description="One address holds one account, so use one that is not on the roster."
-        type="email"
-        data-autofocus
-        {...state.form.getInputProps('email')}
-      />
-    </FormDialog>
-  );
-}
 
 export function AdminsCard({ companyId }: { companyId: string }): ReactNode {
   const params = { id: companyId };
-  const me = useAccount();
   const admins = useApi(companyApi.admins, { params });
   const [inviting, dialog] = useDisclosure();
-  const invite: Invite = (email) => api.call(companyApi.inviteAdmin, { params, body: { email } });
-  const resend = useAction(invite, 'The invitation is on its way.');
-  const remove = useAction(
-    (adminId: string) => api.call(companyApi.removeAdmin, { params: { ...params, adminId } }),
-    'The admin was removed.',
-  );
-  const askToRemove = (id: string, email: string): void =>
-    confirm({
-      title: `Remove ${email}?`,
-      text: 'They lose access to the console at once.',
-      action: 'Remove',
-      danger: true,
-      onConfirm: () => remove.mutate(id),
-    });
-
+  const invite = (body: { email: string }): Promise<unknown> =>
+    api.call(companyApi.inviteAdmin, { params, body });
   return (
     <Card
       title="Who has access"
@@ -69,9 +28,16 @@ export function AdminsCard({ companyId }: { companyId: string }): ReactNode {
     >
       <Loaded query={admins}>
         {({ items }) => (
-          <DataTable
+          <AccessTable
             label="Admins"
-            rows={items}
+            rows={items.map(({ id, email, joined }) => ({
+              id,
+              email,
+              status: joined ? 'active' : 'invited',
+              invite: () => invite({ email }),
+              remove: () =>
+                api.call(companyApi.removeAdmin, { params: { ...params, adminId: id } }),
+            }))}
             empty={
               <Empty
                 icon={IconShieldCheck}
@@ -79,35 +45,26 @@ export function AdminsCard({ companyId }: { companyId: string }): ReactNode {
                 text="Invite one, so that the roster can be kept."
               />
             }
-            columns={[
-              { heading: 'E-mail', cell: ({ email }) => email },
-              {
-                heading: 'Status',
-                cell: ({ joined }) => (
-                  <Badge color={joined ? 'success' : 'brand'}>
-                    {joined ? 'Active' : 'Invited'}
-                  </Badge>
-                ),
-              },
-              {
-                heading: 'Actions',
-                kind: 'actions',
-                cell: ({ id, email, joined }) =>
-                  email !== me.email && (
-                    <RowMenu
-                      name={email}
-                      choices={[
-                        !joined && { label: 'Resend invitation', run: () => resend.mutate(email) },
-                        { label: 'Remove', danger: true, run: () => askToRemove(id, email) },
-                      ]}
-                    />
-                  ),
-              },
-            ]}
           />
         )}
       </Loaded>
-      {inviting && <InviteDialog invite={invite} onClose={dialog.close} />}
+      {inviting && (
+        <FieldDialog
+          title="Invite an admin"
+          action="Send invitation"
+          field={{
+            name: 'email',
+            type: 'email',
+            label: 'E-mail',
+            description: 'One address holds one account, so use one that is not on the roster.',
+          }}
+          schema={companyApi.inviteAdmin.body}
+          initialValues={{ email: '' }}
+          save={invite}
+          done={INVITATION_SENT}
+          onClose={dialog.close}
+        />
+      )}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { RESTORE_DAYS } from '@respite/core/roster/limits';
 import { rosterApi, type RosterEntry, type RosterSummary } from '@respite/core/roster/roster-api';
@@ -6,9 +5,8 @@ import type { ReactNode } from 'react';
 import { api } from '../../api/client';
 import { useAction } from '../../api/hooks';
 import { confirm } from '../../components/confirm';
-import { FormDialog } from '../../components/FormDialog';
+import { FieldDialog } from '../../components/FieldDialog';
 import { RowMenu } from '../../components/RowMenu';
-import { useSaveForm } from '../../components/useSaveForm';
 
 interface Props {
   entry: RosterEntry;
@@ -16,29 +14,30 @@ interface Props {
 }
 
 function TeamDialog({ entry, teams, onClose }: Props & { onClose: () => void }): ReactNode {
-  const state = useSaveForm({
-    schema: rosterApi.save.body.shape.people.element,
-    initialValues: { email: entry.email, team: entry.team ?? '' },
-    save: ({ email, team }) =>
-      api.call(rosterApi.save, { body: { people: [{ email, team: team.trim() || null }] } }),
-    done: 'Saved.',
-    onSaved: onClose,
-  });
   return (
-    <FormDialog title={entry.email} action="Save" state={state} onClose={onClose}>
-      <TextInput
-        label="Team"
-        description="Choose one, type a new name, or leave it empty."
-        list="teams"
-        data-autofocus
-        {...state.form.getInputProps('team')}
-      />
-      <datalist id="teams">
-        {teams.map(({ id, name }) => (
-          <option key={id} value={name} />
-        ))}
-      </datalist>
-    </FormDialog>
+    <FieldDialog
+      title={entry.email}
+      field={{
+        name: 'team',
+        label: 'Team',
+        description: 'Choose one, type a new name, or leave it empty.',
+        list: 'teams',
+      }}
+      schema={rosterApi.save.body.shape.people.element}
+      initialValues={{ email: entry.email, team: entry.team ?? '' }}
+      save={({ email, team }) =>
+        api.call(rosterApi.save, { body: { people: [{ email, team: team.trim() || null }] } })
+      }
+      onClose={onClose}
+    >
+      {() => (
+        <datalist id="teams">
+          {teams.map(({ id, name }) => (
+            <option key={id} value={name} />
+          ))}
+        </datalist>
+      )}
+    </FieldDialog>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Button, TextInput } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { rosterApi, type RosterSummary } from '@respite/core/roster/roster-api';
 import { IconUsersGroup } from '@tabler/icons-react';
 import { useState, type ReactNode } from 'react';
@@ -6,35 +6,14 @@ import { api } from '../../api/client';
 import { Card } from '../../components/Card';
 import { DataTable } from '../../components/DataTable';
 import { Empty } from '../../components/Empty';
+import { FieldDialog } from '../../components/FieldDialog';
 import { people } from '../../components/format';
-import { FormDialog } from '../../components/FormDialog';
 import { Loaded } from '../../components/Loaded';
 import { Named } from '../../components/Named';
 import { Page } from '../../components/Page';
-import { useSaveForm } from '../../components/useSaveForm';
 import { useRosterSummary } from './useRosterSummary';
 
 type Team = RosterSummary['teams'][number];
-
-function RenameDialog({ team, onClose }: { team: Team; onClose: () => void }): ReactNode {
-  const state = useSaveForm({
-    schema: rosterApi.renameTeam.body,
-    initialValues: { name: team.name },
-    save: (body) => api.call(rosterApi.renameTeam, { params: { id: team.id }, body }),
-    done: 'Saved.',
-    onSaved: onClose,
-  });
-  return (
-    <FormDialog title="Rename team" action="Save" state={state} onClose={onClose}>
-      <TextInput
-        label="Name"
-        description="Imports find a team by its name, so change it in your HR system too."
-        data-autofocus
-        {...state.form.getInputProps('name')}
-      />
-    </FormDialog>
-  );
-}
 
 export function TeamsPage(): ReactNode {
   const summary = useRosterSummary();
@@ -83,7 +62,20 @@ export function TeamsPage(): ReactNode {
           )}
         </Loaded>
       </Card>
-      {renaming && <RenameDialog team={renaming} onClose={() => setRenaming(undefined)} />}
+      {renaming && (
+        <FieldDialog
+          title="Rename team"
+          field={{
+            name: 'name',
+            label: 'Name',
+            description: 'Imports find a team by its name, so change it in your HR system too.',
+          }}
+          schema={rosterApi.renameTeam.body}
+          initialValues={{ name: renaming.name }}
+          save={(body) => api.call(rosterApi.renameTeam, { params: { id: renaming.id }, body })}
+          onClose={() => setRenaming(undefined)}
+        />
+      )}
     </Page>
   );
 }

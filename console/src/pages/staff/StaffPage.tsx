@@ -1,62 +1,33 @@
-import { Badge, Button } from '@mantine/core';
+import { Button, NativeSelect } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { staffApi, type StaffMember } from '@respite/core/companies/staff-api';
+import { STAFF_ROLES, staffApi, type StaffRole } from '@respite/core/companies/staff-api';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
-import { useAction, useApi } from '../../api/hooks';
+import { useApi } from '../../api/hooks';
+import { AccessTable, INVITATION_SENT } from '../../components/AccessTable';
 import { Card } from '../../components/Card';
-import { confirm } from '../../components/confirm';
-import { DataTable } from '../../components/DataTable';
+import { FieldDialog } from '../../components/FieldDialog';
 import { capitalised } from '../../components/format';
 import { Loaded } from '../../components/Loaded';
-import { Named } from '../../components/Named';
 import { Page } from '../../components/Page';
-import { RowMenu } from '../../components/RowMenu';
-import { useAccount } from '../../frame/account';
-import { InviteStaffDialog } from './InviteStaffDialog';
 
-const TONES = { active: 'success', invited: 'brand', expired: 'warning' };
+const ROLES: Record<StaffRole, { duty: string; consequence?: string }> = {
+  therapist: {
+    duty: 'Answers members’ messages in the app.',
+    consequence: 'Their members get another therapist.',
+  },
+  psychologist: {
+    duty: 'Publishes hours and holds calls in the app.',
+    consequence: 'Their appointments are cancelled.',
+  },
+  editor: { duty: 'Uploads and publishes classes in this console.' },
+  operator: { duty: 'Can do everything that you can.' },
+};
 
-function consequenceOfRemoving({ role, status }: StaffMember): string {
-  if (status !== 'active') return 'Their invitation stops working.';
-  if (role === 'therapist')
-    return 'They lose access at once, and their members get another therapist.';
-  if (role === 'psychologist')
-    return 'They lose access at once, and their appointments are cancelled.';
-  return 'They lose access at once.';
-}
-
-function StaffMenu({ person }: { person: StaffMember }): ReactNode {
-  const { id, email, role, status } = person;
-  const resend = useAction(
-    () => api.call(staffApi.invite, { body: { email, role } }),
-    'The invitation is on its way.',
-  );
-  const remove = useAction(
-    () => api.call(staffApi.remove, { params: { id } }),
-    `${email} was removed.`,
-  );
-  const askToRemove = (): void =>
-    confirm({
-      title: `Remove ${email}?`,
-      text: consequenceOfRemoving(person),
-      action: 'Remove',
-      danger: true,
-      onConfirm: remove.mutate,
-    });
-  return (
-    <RowMenu
-      name={email}
-      choices={[
-        status !== 'active' && { label: 'Resend invitation', run: () => resend.mutate() },
-        { label: 'Remove', danger: true, run: askToRemove },
-      ]}
-    />
-  );
-}
+const invite = (body: { email: string; role: StaffRole }): Promise<unknown> =>
+  api.call(staffApi.invite, { body });
 
 export function StaffPage(): ReactNode {
-  const me = useAccount();
   const staff = useApi(staffApi.list);
   const [inviting, dialog] = useDisclosure();
   return (
@@ -68,31 +39,42 @@ export function StaffPage(): ReactNode {
       <Card>
         <Loaded query={staff}>
           {({ items }) => (
-            <DataTable
+            <AccessTable
               label="Staff"
-              rows={items}
-              columns={[
-                {
-                  heading: 'Person',
-                  cell: ({ email, firstName, role }) => (
-                    <Named name={email} notes={[capitalised(role), firstName]} />
-                  ),
-                },
-                {
-                  heading: 'Status',
-                  cell: ({ status }) => <Badge color={TONES[status]}>{capitalised(status)}</Badge>,
-                },
-                {
-                  heading: 'Actions',
-                  kind: 'actions',
-                  cell: (person) => person.id !== me.id && <StaffMenu person={person} />,
-                },
-              ]}
+              rows={items.map(({ id, email, role, firstName, status }) => ({
+                id,
+                email,
+                status,
+                notes: [capitalised(role), firstName],
+                consequence: ROLES[role].consequence,
+                invite: () => invite({ email, role }),
+                remove: () => api.call(staffApi.remove, { params: { id } }),
+              }))}
             />
           )}
         </Loaded>
       </Card>
-      {inviting && <InviteStaffDialog onClose={dialog.close} />}
+      {inviting && (
+        <FieldDialog
+          title="Invite staff"
+          action="Send invitation"
+          field={{ name: 'email', type: 'email', label: 'E-mail' }}
+          schema={staffApi.invite.body}
+          initialValues={{ email: '', role: 'therapist' as StaffRole }}
+          save={invite}
+          done={INVITATION_SENT}
+          onClose={dialog.close}
+        >
+          {(form) => (
+            <NativeSelect
+              label="Role"
+              description={ROLES[form.values.role].duty}
+              data={STAFF_ROLES.map((value) => ({ value, label: capitalised(value) }))}
+              {...form.getInputProps('role')}
+            />
+          )}
+        </FieldDialog>
+      )}
     </Page>
   );
 }
