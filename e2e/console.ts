@@ -1,4 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 export async function signInToConsole(
   page: Page,
@@ -11,9 +12,6 @@ export async function signInToConsole(
   await page.keyboard.press('Enter');
   await expect(page.getByRole('navigation')).toBeVisible();
 }
-
-export const button = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('button', { name, exact: true });
 
 export async function chooseFile(
   page: Page,

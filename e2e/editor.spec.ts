@@ -1,5 +1,6 @@
 import { TINY_PNG, tinyMp4 } from '../backend/src/catalog/test/media';
-import { button, chooseAction, chooseFile, signInToConsole } from './console';
+import { chooseAction, chooseFile, signInToConsole } from './console';
+import { button } from './controls';
 import { expect, signIn, test } from './fixture';
 
 test.use({ viewport: { width: 1280, height: 800 } });

@@ -3,9 +3,12 @@ import { companyApi } from '@respite/core/companies/company-api';
 import { rosterApi } from '@respite/core/roster/roster-api';
 import { TEST_PASSWORD, type TestAccount } from '../backend/src/test/people';
 import type { TestServer } from '../backend/src/test/server';
-import { expect } from './fixture';
 
-export const PASSWORD = TEST_PASSWORD;
+/** The link in the newest mail to that address. */
+export async function mailedLink(server: TestServer, email: string): Promise<string> {
+  const [mail] = await server.mailTo(email);
+  return /http\S+/.exec(mail!.text)![0];
+}
 
 interface Invitation {
   link: string;
@@ -18,37 +21,31 @@ interface Invitation {
 interface Employer {
   admin: TestAccount;
   setStatus: (status: 'active' | 'suspended') => Promise<unknown>;
-  mailedLink: (email: string, kind: 'invite' | 'reset') => Promise<string>;
   invite: () => Promise<Invitation>;
 }
 
 /** A company whose admin and operator act through the API, and whose links come from its mail. */
-export async function employerOf(server: TestServer): Promise<Employer> {
-  const company = await server.addCompany();
+export async function employerOf(server: TestServer, name = 'Acme'): Promise<Employer> {
+  const company = await server.addCompany({ name });
   const admin = await server.addAccount('admin', { companyId: company.id });
   const operator = await server.addAccount('operator');
   let invited = 0;
 
-  const mailedLink: Employer['mailedLink'] = async (email, kind) => {
-    const pattern = new RegExp(`${server.url}/${kind}/[\\w-]+`);
-    const newest = async (): Promise<string> =>
-      (await server.mailTo(email)).flatMap(({ text }) => text.match(pattern) ?? [])[0] ?? '';
-    await expect.poll(newest).not.toBe('');
-    return newest();
-  };
-
   return {
     admin,
-    mailedLink,
     setStatus: (status) =>
       operator.call(companyApi.update, { params: { id: company.id }, body: { status } }),
     async invite() {
       invited += 1;
       const email = `ana.${invited}@acme.test`;
       await admin.call(rosterApi.save, { body: { people: [{ email }] } });
-      const link = await mailedLink(email, 'invite');
+      const link = await mailedLink(server, email);
       const invitation = { code: link.slice(link.lastIndexOf('/') + 1), email };
-      const details = { firstName: 'Ana', password: PASSWORD, consentVersion: CONSENT_VERSION };
+      const details = {
+        firstName: 'Ana',
+        password: TEST_PASSWORD,
+        consentVersion: CONSENT_VERSION,
+      };
       return {
         link,
         email,

@@ -1,10 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { PASSWORD } from './employer';
-
-export const button = (page: Page | Locator, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name });
-export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
+import { TEST_PASSWORD } from '../backend/src/test/people';
+import { button, field, heading, tab } from './controls';
 
 type Press = (control: Locator) => Promise<void>;
 const tap: Press = (control) => control.click();
@@ -20,7 +16,7 @@ async function answer(page: Page, label: string, text: string, press: Press): Pr
 export async function giveDetails(page: Page, email: string, press = tap): Promise<void> {
   await answer(page, 'Work e-mail', email, press);
   await answer(page, 'First name', 'Ana', press);
-  await answer(page, 'Password', PASSWORD, press);
+  await answer(page, 'Password', TEST_PASSWORD, press);
   await expect(heading(page, 'What your employer sees')).toBeVisible();
 }
 
@@ -31,11 +27,5 @@ export async function finishJoining(page: Page, press = tap): Promise<void> {
   await press(button(page, 'Continue'));
   await press(button(page, 'Remind me'));
   await press(button(page, 'Finish'));
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-}
-
-export async function signIn(page: Page, email: string, password = PASSWORD): Promise<void> {
-  await field(page, 'Work e-mail').fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
+  await expect(tab(page, 'Home')).toBeVisible();
 }

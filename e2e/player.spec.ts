@@ -5,8 +5,9 @@ import { addSession } from '../backend/src/catalog/test/catalog';
 import { completions } from '../backend/src/practice/tables';
 import type { TestServer } from '../backend/src/test/server';
 import { write } from './chat-drill';
+import { button } from './controls';
 import { expect, signIn, test } from './fixture';
-import { button, download, goOffline, play, playFast, positionOf } from './playing';
+import { download, goOffline, play, playFast, positionOf } from './playing';
 
 const HOUR = 3_600_000;
 const storedOn = (server: TestServer) => server.services.db.select().from(completions);

@@ -1,7 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
+import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 export const positionOf = (page: Page): Promise<number> =>
   page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);

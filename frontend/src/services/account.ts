@@ -10,7 +10,7 @@ import { store, syncState, useAppSelector } from '../store';
 import { signedIn, userChanged } from '../store/account';
 import { api } from './api';
 import { queryClient } from './queryClient';
-import { wipeUserData } from './userData';
+import { wipeCare, wipeUserData } from './userData';
 
 const queryKey = ['me'];
 const SIGN_OUT_WAIT_MS = 3000;
@@ -64,8 +64,8 @@ export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void>
   const { account } = store.getState();
   // Also after a sign-out, since another tab may have saved something as it closed.
   if (account.user?.id !== user.id) await forgetAccount();
-  // Whoever reset the password may not be the person whose appointments are still cached.
-  if (user.careSealed) queryClient.removeQueries();
+  // Whoever reset the password may not be the person whose care is still on this device.
+  if (user.careSealed) await wipeCare();
   await keychain.save(tokens);
   // Stored before the tabs show, or a reload in between would lose the sign-in.
   await syncState(signedIn(user));

@@ -1,5 +1,6 @@
 import { meApi } from '@respite/core/accounts/me-api';
 import type { User } from '@respite/core/accounts/user';
+import { UnreachableError } from '@respite/core/api/error';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { store } from '../store';
 import { recoveryCodeIssued } from '../store/account';
@@ -11,6 +12,8 @@ import { queryClient } from './queryClient';
 export function useCreateRecoveryCode(): UseMutationResult<{ code: string }, Error, void> {
   return useMutation({
     mutationFn: () => api.call(meApi.createRecoveryCode),
+    // After a lost reply the server holds a code that nobody has seen, and offers no other.
+    retry: (failures, error) => error instanceof UnreachableError && failures < 3,
     onSuccess: ({ code }) => store.dispatch(recoveryCodeIssued(code)),
   });
 }

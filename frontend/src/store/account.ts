@@ -29,7 +29,9 @@ export const accountSlice = createSlice({
     },
     userChanged(state, { payload }: PayloadAction<User>) {
       // A late answer must not bring back someone who has signed out.
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.user?.id !== payload.id) return;
+      state.user = payload;
+      if (payload.privateEmail) state.unsavedRecoveryCode = null;
     },
     accessLost(state, { payload }: PayloadAction<Loss>) {
       if (state.standing === 'signedIn' || state.standing === 'suspended') state.standing = payload;

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../device/Gradient';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { alpha, layout, makeStyles, radius, space, useTheme, type Tone } from '../../theme';
 import { IconButton } from '../Button';
 import { IconTile, type IconName } from '../Icon';
@@ -33,6 +34,8 @@ export function StepCard({
   const { gradients } = useTheme();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // One screen holds several steps, so no navigation announces the next.
+  useAnnouncement(title);
   return (
     <Gradient colors={gradients.backdrop} role="main" style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
@@ -61,7 +64,7 @@ export function StepCard({
                 variant="h2"
                 heading={1}
                 center
-                aria-live="polite"
+                aria-live={Platform.OS === 'web' ? 'polite' : undefined}
                 style={icon && styles.underIcon}
               >
                 {title}

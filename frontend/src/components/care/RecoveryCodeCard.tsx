@@ -1,32 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { navigate } from '../../navigation/navigate';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { recoveryCodeSaved } from '../../store/account';
 import { makeStyles, radius, space } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Column, Row } from '../Stack';
+import { Point } from '../Point';
+import { Row } from '../Stack';
 import { Text } from '../Text';
 
 export function RecoveryCodeCard(): ReactNode {
   const { t } = useTranslation('account', { keyPrefix: 'recovery' });
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const code = useAppSelector(
-    ({ account }) => !account.user?.privateEmail && account.unsavedRecoveryCode,
-  );
+  const code = useAppSelector(({ account }) => account.unsavedRecoveryCode);
+  useAnnouncement(code ? t('cardTitle') : undefined);
   if (!code) return null;
   return (
     <Card tone="brand">
-      <Column gap="xs">
-        <Text variant="h4" heading={2}>
-          {t('cardTitle')}
-        </Text>
-        <Text variant="small" color="secondary">
-          {t('message')}
-        </Text>
-      </Column>
+      <Point icon="key-outline" title={t('cardTitle')} text={t('message')} />
       <Text variant="h3" center selectable style={styles.code}>
         {code}
       </Text>

@@ -31,7 +31,7 @@ export const account = {
     showStreakDetail: 'Your calendar fills either way.',
     privacy: 'Privacy',
     export: 'Download my data',
-    exportDetail: 'Everything we hold about you, as a JSON file.',
+    exportDetail: 'Everything we hold about you, as a JSON file with links to your voice messages.',
   },
   password: {
     title: 'Change password',
@@ -59,9 +59,9 @@ export const account = {
   },
   recovery: {
     title: 'Recovery code',
-    cardTitle: 'Keep this recovery code',
+    cardTitle: 'Save your recovery code',
     message:
-      'If your password is ever reset through your work mailbox, only this code reopens your chats and appointments. Keep it away from work.',
+      'After a password reset through your work mailbox, only this code reopens your care. Keep it away from work.',
     saved: 'I have saved it',
     addAddress: 'Add a private address',
     detail: 'Reopens your care after a password reset.',
@@ -73,16 +73,18 @@ export const account = {
     title: 'Your care is sealed',
     message:
       'Your password was reset through your work mailbox. To be sure that it is you, enter the recovery code that you were given in Support.',
+    detail: 'Unlock it to add a private address or download your data.',
     action: 'Unlock',
-    lost: 'I have lost my code',
+    lost: 'I have no code',
     restartQuestion: 'Start Support afresh?',
     restartMessage:
-      'Your chats and appointments will be erased for good, and any booking cancelled. Your classes and streak stay.',
+      'Your chats and appointments will be erased for good, and any booking cancelled. Your classes and streak stay. If you have never used Support, you lose nothing.',
     restart: 'Erase and start afresh',
   },
   signOut: {
     unsent_one: '1 item has not been sent yet, and will be lost.',
     unsent_other: '{{count}} items have not been sent yet, and will be lost.',
+    unsavedCode: 'Your recovery code is {{code}}. Save it now: it cannot be shown again.',
     here: {
       title: 'Sign out',
       question: 'Sign out of this device?',

@@ -16,7 +16,10 @@ export const joining = {
     openApp: 'Open in the phone app',
   },
   steps: {
-    invitation: { title: 'Your invitation', message: 'Enter the e-mail that received it.' },
+    invitation: {
+      title: 'Your invitation',
+      message: 'Enter its code, and the address that received it.',
+    },
     name: {
       title: 'What should we call you?',
       message: '{{company}} has saved you a place. A first name is all we need.',
@@ -108,6 +111,7 @@ export const joining = {
     expired: 'Please sign in again. Anything you have not sent yet is waiting for you.',
     action: 'Sign in',
     forgot: 'Forgot password?',
+    leave: 'Remove my data from this device',
   },
   forgot: {
     title: 'Forgot your password?',
@@ -116,7 +120,12 @@ export const joining = {
     sentTitle: 'Check your mail',
     sentMessage:
       'If that address has an account, a link is on its way. It works for 30 minutes, and goes to your private address if you added one.',
-    return: 'Back to sign in',
+    return: 'Done',
+  },
+  spentLink: {
+    title: 'This link no longer works',
+    message:
+      'A link works once, for 30 minutes. Enter your work e-mail, and we will send a new one.',
   },
   reset: {
     title: 'Choose a new password',

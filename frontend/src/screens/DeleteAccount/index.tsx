@@ -58,7 +58,13 @@ export default function DeleteAccount(): ReactNode {
         title={t('question')}
         footer={<SubmitButton variant="danger" label={t('action')} {...submission} />}
       >
-        <TextField control={form.control} name="password" label={t('password')} {...asPassword} />
+        <TextField
+          control={form.control}
+          name="password"
+          label={t('password')}
+          {...asPassword}
+          onSubmitEditing={submission.submit}
+        />
       </Sheet>
     </Screen>
   );

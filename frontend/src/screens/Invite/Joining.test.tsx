@@ -1,11 +1,15 @@
 import { meApi } from '@respite/core/accounts/me-api';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { permissionPrompts } from '../../../__mocks__/react-native-permissions';
 import { api } from '../../services/api';
+import { healthData } from '../../test/healthData';
 import { launchApp, openLink } from '../../test/phone';
 import { inviteEmployee, PASSWORD, serverUrl } from '../../test/server';
 import { fill, press, sees } from '../../test/user';
+
+beforeEach(healthData.reset);
 
 async function createAccount(email: string) {
   await fill('Work e-mail', email);
@@ -41,6 +45,39 @@ test('a link on a cold start leads through onboarding, where a refusal blocks no
     onboarded: true,
   });
 });
+
+test.each([
+  ['allowed', true],
+  ['refused', Platform.OS === 'ios'],
+] as const)(
+  'the health store is explained before it is asked for; when %s, onboarding ends',
+  async (answer, healthConnected) => {
+    const { code, email } = await inviteEmployee();
+    await launchApp();
+    await press('I have an invitation');
+    await fill('Invitation code', code);
+    await createAccount(email);
+    await press('Skip for now');
+    await sees('When is a good moment?');
+    await press('Skip for now');
+    await sees('Only steps and distance');
+    expect(healthData.access).toBe('notAsked');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Walk with your team',
+    );
+
+    // HealthKit never tells an app that reading was refused.
+    healthData.answer = answer;
+    await press('Connect health store');
+    await sees('Explore');
+    expect(healthData.access).toBe(answer);
+    expect(await api.call(meApi.get)).toMatchObject({
+      reminderTime: null,
+      healthConnected,
+      onboarded: true,
+    });
+  },
+);
 
 test('a web link opens the running app, and a second link replaces its code', async () => {
   await launchApp();

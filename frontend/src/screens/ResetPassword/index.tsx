@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { authApi } from '@respite/core/accounts/auth-api';
-import type { ReactNode } from 'react';
+import { ApiError } from '@respite/core/api/error';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { asNewPassword } from '../../components/account/fields';
+import { ForgotPassword } from '../../components/account/ForgotPassword';
 import { PasswordStrength } from '../../components/account/PasswordStrength';
 import { StepCard } from '../../components/account/StepCard';
 import { SubmitButton } from '../../components/account/SubmitButton';
@@ -20,15 +22,22 @@ const schema = authApi.confirmReset.body.pick({ password: true });
 export default function ResetPassword(): ReactNode {
   const { t } = useTranslation('joining');
   const { token } = useParams<'ResetPassword'>();
+  const [spent, setSpent] = useState<string>();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { password: '' } });
   const submission = useSubmit(form, async ({ password }) => {
-    await api.call(authApi.confirmReset, { body: { token, password } });
+    try {
+      await api.call(authApi.confirmReset, { body: { token, password } });
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'link_invalid') return setSpent(token);
+      throw error;
+    }
     toast.success(t('reset.done'));
     if (store.getState().account.standing !== 'signedIn') return replace('SignIn');
     // If the link was for the account that is signed in here, this finds that sign-in ended.
     goBack();
     await refreshUser();
   });
+  if (spent === token) return <ForgotPassword cause="spentLink" onBack={goBack} />;
   return (
     <StepCard
       icon="lock-reset"

@@ -13,7 +13,7 @@ import { useCreateRecoveryCode } from '../../services/care';
 
 export function PrivacyGroup(): ReactNode {
   const { t } = useTranslation('account');
-  const { privateEmail, pendingPrivateEmail, hasRecoveryCode } = useUser();
+  const { privateEmail, pendingPrivateEmail, hasRecoveryCode, careSealed } = useUser();
   const createCode = useCreateRecoveryCode();
   const download = useMutation({
     mutationFn: async () => Linking.openURL((await api.call(meApi.exportLink)).url),
@@ -29,6 +29,19 @@ export function PrivacyGroup(): ReactNode {
       createCode.mutate();
   }
 
+  if (careSealed) {
+    return (
+      <MenuGroup caption={t('settings.privacy')}>
+        <MenuRow
+          icon="shield-lock-outline"
+          tone="warning"
+          title={t('sealed.title')}
+          detail={t('sealed.detail')}
+          onPress={() => navigate('Support')}
+        />
+      </MenuGroup>
+    );
+  }
   return (
     <>
       <MenuGroup caption={t('settings.privacy')}>

@@ -50,4 +50,9 @@ test('the account’s zone follows the phone, and an ended sign-in returns to Si
   await returnToApp();
   await sees(/^Please sign in again/);
   expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(member.user.email);
+
+  await press('Remove my data from this device');
+  await press('Sign out');
+  await sees('I have an invitation');
+  await waitFor(() => expect(store.getState().account.user).toBeNull());
 });

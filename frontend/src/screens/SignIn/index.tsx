@@ -1,24 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
 import { authApi } from '@respite/core/accounts/auth-api';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { asAccountEmail, asPassword } from '../../components/account/fields';
+import { ForgotPassword } from '../../components/account/ForgotPassword';
 import { StepCard } from '../../components/account/StepCard';
 import { SubmitButton } from '../../components/account/SubmitButton';
+import { useSignOut } from '../../components/account/useSignOut';
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Stack';
 import { TextField } from '../../components/TextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import { goBack } from '../../navigation/navigate';
 import { enterAccount } from '../../services/account';
 import { api } from '../../services/api';
 import { useAppSelector } from '../../store';
-import { ForgotPassword } from './ForgotPassword';
 
 export default function SignIn(): ReactNode {
   const { t } = useTranslation('joining');
   const returning = useAppSelector((state) => state.account.user);
   const [forgot, setForgot] = useState(false);
+  usePreventRemove(forgot, () => setForgot(false));
+  const signOut = useSignOut('here', goBack);
   const form = useForm({
     resolver: zodResolver(authApi.login.body),
     defaultValues: { email: returning?.email ?? '', password: '' },
@@ -28,7 +33,13 @@ export default function SignIn(): ReactNode {
   );
 
   if (forgot)
-    return <ForgotPassword email={form.getValues('email')} onBack={() => setForgot(false)} />;
+    return (
+      <ForgotPassword
+        cause="forgot"
+        email={form.getValues('email')}
+        onBack={() => setForgot(false)}
+      />
+    );
   return (
     <StepCard
       icon="weather-sunset"
@@ -53,7 +64,10 @@ export default function SignIn(): ReactNode {
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t('signIn.action')} {...submission} />
-      <Button variant="text" label={t('signIn.forgot')} onPress={() => setForgot(true)} />
+      <Column gap="none">
+        <Button variant="text" label={t('signIn.forgot')} onPress={() => setForgot(true)} />
+        {returning && <Button variant="quiet" label={t('signIn.leave')} onPress={signOut} />}
+      </Column>
     </StepCard>
   );
 }

@@ -7,17 +7,16 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { navigate } from '../../navigation/navigate';
-import { useUser } from '../../services/account';
 import { refreshBooking } from '../../services/appointments';
 import { EntryCard } from './EntryCard';
 
 export default function Support(): ReactNode {
   const { t } = useTranslation('booking');
-  const { careSealed } = useUser();
   const unread = useUnreadCount();
   return (
     <Screen title={t('support.title')} subtitle={t('support.private')} onRefresh={refreshBooking}>
       <CareGate>
+        <RecoveryOffer />
         <NextAppointmentCard />
         <EntryCard
           art="chat"
@@ -47,7 +46,6 @@ export default function Support(): ReactNode {
           onPress={() => navigate('PastAppointments')}
         />
       </MenuGroup>
-      {!careSealed && <RecoveryOffer />}
     </Screen>
   );
 }

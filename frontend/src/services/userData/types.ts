@@ -6,4 +6,6 @@ export interface UserData {
   countUnsent?: (state: RootState) => number;
   /** Removes files, notifications and the like. Runs before the slices are reset. */
   wipe?: () => Promise<void> | void;
+  /** What `wipe` removes tells of chats or appointments, so it also goes when care is sealed. */
+  isCare?: true;
 }

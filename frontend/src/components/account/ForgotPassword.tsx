@@ -3,21 +3,22 @@ import { authApi } from '@respite/core/accounts/auth-api';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { asAccountEmail } from '../../components/account/fields';
-import { StepCard } from '../../components/account/StepCard';
-import { SubmitButton } from '../../components/account/SubmitButton';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
+import { asAccountEmail } from './fields';
+import { StepCard } from './StepCard';
+import { SubmitButton } from './SubmitButton';
+import { Button } from '../Button';
+import { TextField } from '../TextField';
 import { useSubmit } from '../../hooks/useSubmit';
 import { api } from '../../services/api';
 
-export function ForgotPassword({
-  email,
-  onBack,
-}: {
-  email: string;
+interface Props {
+  /** Why a link is being asked for, which chooses the words. */
+  cause: 'forgot' | 'spentLink';
+  email?: string;
   onBack: () => void;
-}): ReactNode {
+}
+
+export function ForgotPassword({ cause, email = '', onBack }: Props): ReactNode {
   const { t } = useTranslation('joining');
   const form = useForm({
     resolver: zodResolver(authApi.requestReset.body),
@@ -41,8 +42,8 @@ export function ForgotPassword({
   return (
     <StepCard
       icon="lock-reset"
-      title={t('forgot.title')}
-      message={t('forgot.message')}
+      title={t(`${cause}.title`)}
+      message={t(`${cause}.message`)}
       onBack={onBack}
     >
       <TextField
