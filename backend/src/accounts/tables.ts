@@ -56,10 +56,11 @@ export const users = pgTable(
   },
   (table) => [
     uniqueIndex('users_live_email').on(table.email).where(isNull(table.deletedAt)),
-    index('users_live_by_company').on(table.companyId, table.role).where(isNull(table.deletedAt)),
+    index('users_by_company').on(table.companyId, table.role, table.deletedAt),
     index('users_by_email').on(table.email),
     index('users_by_team').on(table.teamId),
     index('users_staff').on(table.role).where(isNull(table.companyId)),
+    index('users_staff_by_email').on(table.email).where(isNull(table.companyId)),
     index('users_closed')
       .on(table.email)
       .where(sql`${table.deletedAt} is not null`),
@@ -84,7 +85,13 @@ export const invitations = pgTable(
     expiresAt: instant().notNull(),
     usedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [index().on(table.email), index().on(table.usedBy)],
+  (table) => [
+    index().on(table.email),
+    index().on(table.usedBy),
+    index('invitations_open_to_staff')
+      .on(table.email)
+      .where(sql`${table.companyId} is null and ${table.status} = 'pending'`),
+  ],
 );
 
 /** One device's sign-in. Deleting the row ends it. */

@@ -5,6 +5,7 @@ import type { auditApi } from '@respite/core/audit/audit-api';
 import { companies, users } from '../accounts/tables';
 import type { Account } from '../infra/account';
 import type { Db } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import type { Services } from '../infra/services';
 import { roster } from '../roster/tables';
 import { auditEntries } from './tables';
@@ -48,8 +49,8 @@ export async function listActions(
     )
     .orderBy(desc(id))
     .limit(PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, id: String(row.id) }));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  const entries = rows.map((row) => ({ ...row, id: String(row.id) }));
+  return pageOf(entries, PAGE_SIZE, (last) => last.id);
 }
 
 export async function forgetOldActions({ db, clock }: Services): Promise<void> {

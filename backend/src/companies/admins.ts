@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type * as z from 'zod';
 import { ApiError } from '@respite/core/api/error';
 import type { companyApi } from '@respite/core/companies/company-api';
@@ -18,7 +18,11 @@ import { companyAdmins } from './tables';
 
 type Admin = z.output<typeof companyApi.admins.reply>['items'][number];
 
-async function adminsOf(db: Db, companyId: string): Promise<(Admin & { userId: string | null })[]> {
+async function adminsOf(
+  db: Db,
+  companyId: string,
+  which?: SQL,
+): Promise<(Admin & { userId: string | null })[]> {
   const { id, email, invitedAt } = companyAdmins;
   const rows = await db
     .select({ id, email, invitedAt, userId: users.id })
@@ -32,7 +36,7 @@ async function adminsOf(db: Db, companyId: string): Promise<(Admin & { userId: s
         isNull(users.deletedAt),
       ),
     )
-    .where(eq(companyAdmins.companyId, companyId))
+    .where(and(eq(companyAdmins.companyId, companyId), which))
     .orderBy(email);
   return rows.map((row) => ({ ...row, joined: row.userId !== null }));
 }
@@ -68,7 +72,7 @@ export async function inviteAdmin(
 ): Promise<void> {
   await services.db.transaction(async (tx) => {
     await lockCompany(tx, visibleId(account, companyId));
-    const named = (await adminsOf(tx, companyId)).some((admin) => admin.email === email);
+    const [named] = await adminsOf(tx, companyId, eq(companyAdmins.email, email));
     // Refused for being listed, never for having an account, which an admin must not learn.
     if (!named && (await tx.$count(roster, and(listedIn(companyId), eq(roster.email, email))))) {
       const message =
@@ -86,7 +90,7 @@ export async function removeAdmin(
 ): Promise<void> {
   await services.db.transaction(async (tx) => {
     await lockCompany(tx, visibleId(account, id));
-    const admin = (await adminsOf(tx, id)).find((candidate) => candidate.id === adminId);
+    const [admin] = await adminsOf(tx, id, eq(companyAdmins.id, adminId));
     if (!admin) throw notFound('That admin');
     if (admin.userId === account.id)
       throw new ApiError(409, 'own_account', 'Another admin has to remove you.');

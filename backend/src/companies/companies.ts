@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import type { Company, companyApi } from '@respite/core/companies/company-api';
 import { endAccess } from '../accounts/closing';
@@ -7,6 +7,7 @@ import { companies } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';
 import { afterCommit, only } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { visibleId } from './access';
@@ -14,9 +15,9 @@ import { nameAdmin } from './admins';
 import { countSeats } from './seat-counts';
 import { seatCounts } from './tables';
 
-/** All companies, or one. */
-export async function listCompanies(services: Services, id?: string): Promise<Company[]> {
-  const chosen = id ? eq(companies.id, id) : undefined;
+const PAGE_SIZE = 50;
+
+async function findCompanies(services: Services, chosen?: SQL): Promise<Company[]> {
   await countSeats(services, chosen);
   const { name, seatLimit, status } = companies;
   return services.db
@@ -31,7 +32,17 @@ export async function listCompanies(services: Services, id?: string): Promise<Co
     .from(companies)
     .innerJoin(seatCounts, eq(seatCounts.companyId, companies.id))
     .where(chosen)
-    .orderBy(sql`lower(${name})`, companies.id);
+    .orderBy(sql`lower(${name})`, companies.id)
+    .limit(PAGE_SIZE + 1);
+}
+
+export async function listCompanies(
+  services: Services,
+  cursor?: string,
+): Promise<z.output<typeof companyApi.list.reply>> {
+  const after = sql`(lower(${companies.name}), ${companies.id}) > (select lower(name), id from ${companies} last where id = ${cursor})`;
+  const found = await findCompanies(services, cursor ? after : undefined);
+  return pageOf(found, PAGE_SIZE, ({ id }) => id);
 }
 
 export async function getCompany(
@@ -39,7 +50,7 @@ export async function getCompany(
   account: Account,
   id: string,
 ): Promise<Company> {
-  const [company] = await listCompanies(services, visibleId(account, id));
+  const [company] = await findCompanies(services, eq(companies.id, visibleId(account, id)));
   if (!company) throw notFound('That company');
   return company;
 }

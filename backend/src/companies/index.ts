@@ -9,7 +9,7 @@ import { companyAdmins } from './tables';
 
 export const companies: Subject = {
   routes(route, services) {
-    route(companyApi.list, async () => ({ items: await listCompanies(services) }));
+    route(companyApi.list, ({ query }) => listCompanies(services, query.cursor));
     route(companyApi.get, ({ account, params }) => getCompany(services, account, params.id));
     route(companyApi.create, ({ account, body }) => createCompany(services, account, body));
     route(companyApi.update, ({ account, params, body }) =>
@@ -21,7 +21,7 @@ export const companies: Subject = {
     );
     route(companyApi.removeAdmin, ({ account, params }) => removeAdmin(services, account, params));
 
-    route(staffApi.list, async () => ({ items: await listStaff(services) }));
+    route(staffApi.list, ({ query }) => listStaff(services, query.cursor));
     route(staffApi.invite, ({ account, body }) => inviteStaff(services, account, body));
     route(staffApi.remove, ({ account, params }) => removeStaff(services, account, params.id));
     route(staffApi.failedMail, () => listFailedMail(services));

@@ -1,41 +1,59 @@
-import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, type Column, desc, eq, gt, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
 import { ApiError } from '@respite/core/api/error';
-import {
-  STAFF_ROLES,
-  type staffApi,
-  type StaffMember,
-  type StaffRole,
-} from '@respite/core/companies/staff-api';
+import type { staffApi, StaffMember } from '@respite/core/companies/staff-api';
 import { removeAccounts, revokeInvitations } from '../accounts/closing';
 import { invite } from '../accounts/invite';
 import { invitations, users } from '../accounts/tables';
 import { recordAction } from '../audit/log';
 import type { Account } from '../infra/account';
+import { pageOf } from '../infra/database/page';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { mails } from '../infra/tables';
 
+const PAGE_SIZE = 50;
 const FAILED_MAIL_SHOWN = 200;
 
-export async function listStaff({ db, clock }: Services): Promise<StaffMember[]> {
-  const accounts = await db
-    .select()
-    .from(users)
-    .where(and(isNull(users.companyId), isNull(users.deletedAt)));
-  const invited = await db
-    .select()
+/** Accounts and open invitations, in order of address. An address has one or the other. */
+async function findStaff(
+  { db, clock }: Services,
+  which: (table: Record<'id' | 'email', Column>) => SQL | undefined,
+): Promise<StaffMember[]> {
+  const { id, email, role, expiresAt } = invitations;
+  const status = sql<
+    StaffMember['status']
+  >`case when ${gt(expiresAt, clock.now())} then 'invited' else 'expired' end`;
+  const invited = db
+    .select({ id, email, role, firstName: sql<string | null>`null`, status })
     .from(invitations)
-    .where(and(inArray(invitations.role, STAFF_ROLES), eq(invitations.status, 'pending')));
-  const byAddress = new Map<string, StaffMember>();
-  for (const { id, email, role, expiresAt } of invited) {
-    const status = expiresAt > clock.now() ? 'invited' : 'expired';
-    byAddress.set(email, { id, email, role: role as StaffRole, firstName: null, status });
-  }
-  for (const { id, email, role, firstName } of accounts) {
-    byAddress.set(email, { id, email, role: role as StaffRole, firstName, status: 'active' });
-  }
-  return [...byAddress.values()].sort((a, b) => a.email.localeCompare(b.email));
+    .where(
+      and(isNull(invitations.companyId), eq(invitations.status, 'pending'), which(invitations)),
+    )
+    .orderBy(email)
+    .limit(PAGE_SIZE + 1);
+  const joined = db
+    .select({
+      id: users.id,
+      email: users.email,
+      role: users.role,
+      firstName: users.firstName,
+      status: sql<'active'>`'active'`,
+    })
+    .from(users)
+    .where(and(isNull(users.companyId), isNull(users.deletedAt), which(users)))
+    .orderBy(users.email)
+    .limit(PAGE_SIZE + 1);
+  return (await unionAll(invited, joined).orderBy(sql`email`)) as StaffMember[];
+}
+
+export async function listStaff(
+  services: Services,
+  cursor = '',
+): Promise<z.output<typeof staffApi.list.reply>> {
+  const staff = await findStaff(services, ({ email }) => gt(email, cursor));
+  return pageOf(staff, PAGE_SIZE, ({ email }) => email);
 }
 
 export async function inviteStaff(
@@ -43,7 +61,7 @@ export async function inviteStaff(
   account: Account,
   { email, role }: z.output<typeof staffApi.invite.body>,
 ): Promise<void> {
-  const listed = (await listStaff(services)).find((person) => person.email === email);
+  const [listed] = await findStaff(services, (table) => eq(table.email, email));
   const earlier = listed?.role === role ? undefined : listed;
   if (earlier?.status === 'active') {
     const message = `This person is on the staff as ${earlier.role}. Remove them first.`;
@@ -60,7 +78,7 @@ export async function inviteStaff(
 export async function removeStaff(services: Services, account: Account, id: string): Promise<void> {
   if (id === account.id)
     throw new ApiError(409, 'own_account', 'Another operator has to remove you.');
-  const person = (await listStaff(services)).find((candidate) => candidate.id === id);
+  const [person] = await findStaff(services, (table) => eq(table.id, id));
   if (!person) throw notFound('That person');
   const { email, role } = person;
   await services.db.transaction(async (tx) => {

@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import type { rosterApi, RosterFilter, RosterSummary } from '@respite/core/roster/roster-api';
 import { teams } from '../accounts/tables';
 import { only } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import type { Services } from '../infra/services';
 import { mails } from '../infra/tables';
 import { roster } from './tables';
@@ -38,10 +39,12 @@ export async function listRoster(
     )
     .orderBy(email)
     .limit(PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map((row) => ({ ...row, team: row.team ?? undefined, mailFailed: row.mail === 'failed' }));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.email : undefined };
+  const entries = rows.map((row) => ({
+    ...row,
+    team: row.team ?? undefined,
+    mailFailed: row.mail === 'failed',
+  }));
+  return pageOf(entries, PAGE_SIZE, (last) => last.email);
 }
 
 export async function summariseRoster({ db }: Services, companyId: string): Promise<RosterSummary> {

@@ -25,6 +25,7 @@ export const companyApi = {
     path: '/companies',
     summary: 'Every company, by name',
     access: ['operator'],
+    query: z.object({ cursor: id.optional() }),
     reply: listOf(company),
   }),
   create: endpoint({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, type Wire } from '../api/endpoint';
-import { byId, email, id, instant, listOf } from '../api/fields';
+import { byId, email, id, instant, listOf, text } from '../api/fields';
 
 export const STAFF_ROLES = ['therapist', 'psychologist', 'editor', 'operator'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
@@ -26,8 +26,9 @@ export const staffApi = {
   list: endpoint({
     method: 'GET',
     path: '/staff',
-    summary: 'Staff accounts and open staff invitations',
+    summary: 'Staff accounts and open staff invitations, by address',
     access: ['operator'],
+    query: z.object({ cursor: text(254).optional() }),
     reply: listOf(staffMember),
   }),
   invite: endpoint({

@@ -52,7 +52,7 @@ export async function servePages(app: FastifyInstance, settings: Settings): Prom
   app.setNotFoundHandler((request, reply) => {
     const [path = ''] = request.url.split('?');
     const [, first] = path.split('/');
-    if (request.method !== 'GET' || first === 'api' || extname(path))
+    if (request.method !== 'GET' || first === 'api' || first === '.well-known' || extname(path))
       throw notFound('That address');
     return reply.sendFile('index.html', first === 'console' ? paths.console : paths.browserApp);
   });

@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { companyApi } from '@respite/core/companies/company-api';
 import { IconBuilding } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
-import { useApi } from '../../api/hooks';
+import { usePages } from '../../api/hooks';
 import { Card } from '../../components/Card';
 import { DataTable } from '../../components/DataTable';
 import { Empty } from '../../components/Empty';
@@ -14,7 +14,7 @@ import { Page } from '../../components/Page';
 import { CompanyDialog } from './CompanyDialog';
 
 export function CompaniesPage(): ReactNode {
-  const companies = useApi(companyApi.list);
+  const companies = usePages(companyApi.list);
   const [creating, dialog] = useDisclosure();
   return (
     <Page
@@ -24,7 +24,7 @@ export function CompaniesPage(): ReactNode {
     >
       <Card>
         <Loaded query={companies}>
-          {({ items }) => (
+          {(items) => (
             <DataTable
               label="Companies"
               rows={items}

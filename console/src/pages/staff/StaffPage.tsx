@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { STAFF_ROLES, staffApi, type StaffRole } from '@respite/core/companies/staff-api';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client';
-import { useApi } from '../../api/hooks';
+import { usePages } from '../../api/hooks';
 import { AccessTable, INVITATION_SENT } from '../../components/AccessTable';
 import { Card } from '../../components/Card';
 import { FieldDialog } from '../../components/FieldDialog';
@@ -28,7 +28,7 @@ const invite = (body: { email: string; role: StaffRole }): Promise<unknown> =>
   api.call(staffApi.invite, { body });
 
 export function StaffPage(): ReactNode {
-  const staff = useApi(staffApi.list);
+  const staff = usePages(staffApi.list);
   const [inviting, dialog] = useDisclosure();
   return (
     <Page
@@ -38,7 +38,7 @@ export function StaffPage(): ReactNode {
     >
       <Card>
         <Loaded query={staff}>
-          {({ items }) => (
+          {(items) => (
             <AccessTable
               label="Staff"
               rows={items.map(({ id, email, role, firstName, status }) => ({

@@ -1,41 +1,33 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../device/Gradient';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { alpha, layout, makeStyles, radius, space, useTheme, type Tone } from '../../theme';
+import { alpha, layout, makeStyles, radius, space, useTheme } from '../../theme';
 import { IconButton } from '../Button';
-import { IconTile, type IconName } from '../Icon';
+import { Emblem, type EmblemProps } from '../Emblem';
 import { Column, Row } from '../Stack';
-import { Text } from '../Text';
 import { StepDots, type Steps } from './StepDots';
 
-interface Props {
-  title: string;
-  message?: string;
-  icon?: IconName;
-  tone?: Tone;
+interface Props extends EmblemProps {
   steps?: Steps;
   onBack?: () => void;
 }
 
 /** One question, in a card on the gradient: the page for everything that comes before the tabs. */
 export function StepCard({
-  title,
-  message,
-  icon,
-  tone,
   steps,
   onBack,
   children,
+  ...question
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const { gradients } = useTheme();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // One screen holds several steps, so no navigation announces the next.
-  useAnnouncement(title);
+  useAnnouncement(question.title);
   return (
     <Gradient colors={gradients.backdrop} role="main" style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
@@ -58,23 +50,7 @@ export function StepCard({
           contentContainerStyle={[styles.page, { paddingBottom: bottom + space.xxxl }]}
         >
           <Column gap="lg" style={styles.card}>
-            <Column gap="sm" align="center" style={styles.question}>
-              {icon && <IconTile name={icon} tone={tone} size={64} round />}
-              <Text
-                variant="h2"
-                heading={1}
-                center
-                aria-live={Platform.OS === 'web' ? 'polite' : undefined}
-                style={icon && styles.underIcon}
-              >
-                {title}
-              </Text>
-              {message ? (
-                <Text color="secondary" center>
-                  {message}
-                </Text>
-              ) : null}
-            </Column>
+            <Emblem {...question} heading={1} />
             {children}
           </Column>
         </ScrollView>
@@ -111,6 +87,4 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  question: { marginBottom: space.xs },
-  underIcon: { marginTop: space.sm },
 }));

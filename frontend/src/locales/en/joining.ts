@@ -18,7 +18,7 @@ export const joining = {
   steps: {
     invitation: {
       title: 'Your invitation',
-      message: 'Enter its code, and the address that received it.',
+      message: 'Enter the code from your invitation, and the address that it was sent to.',
     },
     name: {
       title: 'What should we call you?',

@@ -34,7 +34,7 @@ export function CountryChoice({ country }: { country: Country | undefined }): Re
         />
       </MenuGroup>
       <Sheet visible={open} onClose={() => setOpen(false)} title={t('country')}>
-        <Row wrap role="radiogroup" aria-label={t('country')} gap="sm" style={{ rowGap: 0 }}>
+        <Row wrap role="radiogroup" aria-label={t('country')} gap="sm" style={{ rowGap: 2 }}>
           {Object.entries(names).map(([code, name]) => (
             <Chip
               key={code}

@@ -8,6 +8,7 @@ import { StepCard } from '../../components/account/StepCard';
 import { useSignOut } from '../../components/account/useSignOut';
 import { Button } from '../../components/Button';
 import { EmergencyLink } from '../../components/emergency/EmergencyLink';
+import { Column } from '../../components/Stack';
 import { serverUrl } from '../../device/config';
 import { api } from '../../services/api';
 import { store, useAppSelector } from '../../store';
@@ -33,6 +34,12 @@ export default function NoAccess(): ReactNode {
     retry: false,
   });
   const leave = <Button variant="text" label={t('signOut.here.title')} onPress={signOut} />;
+  const leaveOrGetHelp = (
+    <Column gap="none">
+      {leave}
+      <EmergencyLink />
+    </Column>
+  );
 
   if (standing === 'suspended') {
     return (
@@ -43,8 +50,7 @@ export default function NoAccess(): ReactNode {
         message={t('noAccess.suspended')}
       >
         <Button label={t('common:retry')} busy={retry.isPending} onPress={() => retry.mutate()} />
-        {leave}
-        <EmergencyLink />
+        {leaveOrGetHelp}
       </StepCard>
     );
   }
@@ -57,8 +63,7 @@ export default function NoAccess(): ReactNode {
         message={t('noAccess.removed')}
       >
         <Button label={t('noAccess.signInAgain')} onPress={() => store.dispatch(signInOffered())} />
-        {leave}
-        <EmergencyLink />
+        {leaveOrGetHelp}
       </StepCard>
     );
   }
