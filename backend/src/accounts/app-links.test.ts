@@ -36,8 +36,9 @@ test('Android is told the app’s package and signing certificate', async () => 
 });
 
 test('without the settings, neither file exists', async () => {
-  delete server.services.settings.IOS_APP_ID;
-  delete server.services.settings.ANDROID_CERT_SHA256;
+  delete server.settings.IOS_APP_ID;
+  delete server.settings.ANDROID_CERT_SHA256;
+  await server.restart();
   for (const name of ['apple-app-site-association', 'assetlinks.json'])
     expect((await fetch(`${server.url}/.well-known/${name}`)).status).toBe(404);
 });
