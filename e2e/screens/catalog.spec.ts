@@ -3,7 +3,7 @@ import { subDays } from 'date-fns';
 import { publishedCatalog } from '../../backend/src/catalog/published';
 import { addSession } from '../../backend/src/catalog/test/catalog';
 import { expect, expectAccessible, signIn, test } from '../fixture';
-import { button } from '../playing';
+import { button } from '../controls';
 import { LONG_NAME, look, lookAtTrouble } from './look';
 
 test.use({ serverOptions: { starterLibrary: true } });

@@ -1,6 +1,7 @@
 import { challengeApi } from '@respite/core/challenges/api';
 import { companyWithChallenge, FEBRUARY } from '../../backend/src/challenges/test/company';
-import { button, chooseAction, signInToConsole } from '../console';
+import { button } from '../controls';
+import { chooseAction, signInToConsole } from '../console';
 import { expect, signIn, test } from '../fixture';
 import { LONG_NAME, look, lookAtTrouble } from './look';
 

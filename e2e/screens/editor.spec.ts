@@ -1,7 +1,8 @@
 import { catalogApi } from '@respite/core/catalog/catalog-api';
 import { catalog } from '../../backend/src/catalog';
 import { addSession } from '../../backend/src/catalog/test/catalog';
-import { button, chooseFile, signInToConsole } from '../console';
+import { button } from '../controls';
+import { chooseFile, signInToConsole } from '../console';
 import { expect, test } from '../fixture';
 import { LONG_NAME, look } from './look';
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { practiceApi } from '@respite/core/practice/api';
 import { addSession } from '../../backend/src/catalog/test/catalog';
 import { expect, signIn, test } from '../fixture';
-import { button, download, play, playFast } from '../playing';
+import { button } from '../controls';
+import { download, play, playFast } from '../playing';
 import { LONG_NAME, look, lookAtTrouble } from './look';
 
 const LONG_TITLE = 'Letting go of the working day when your thoughts will not stop circling';
