@@ -126,7 +126,7 @@ test('an operator creates, suspends and reactivates a company, and invites staff
   await look(page, 'company');
   await button(page, 'Reactivate').click();
   await expect(page.getByRole('group', { name: 'Status' })).toContainText('Active');
-  await button(page, 'Edit name or seats').click();
+  await button(page, 'Edit').click();
   await dialog.getByLabel('Seats').fill('2500');
   await button(dialog, 'Save').click();
   await expect(page.getByRole('group', { name: 'Seats used' })).toContainText('0 of 2,500');

@@ -51,10 +51,19 @@ export const restoredMail = (publicUrl: string, to: string): Mail => ({
   action: { label: 'Open Respite', url: publicUrl },
 });
 
-export const resetMail = (publicUrl: string, to: string, token: string, minutes: number): Mail => ({
+const SEAL =
+  'Since this link came to your work mailbox, any chats and appointments will then ask for your recovery code.';
+
+export const resetMail = (
+  publicUrl: string,
+  { to, token, minutes, seals }: { to: string; token: string; minutes: number; seals: boolean },
+): Mail => ({
   to,
   subject: 'Choose a new password',
-  paragraphs: ['Someone asked to reset the password of your Respite account.'],
+  paragraphs: [
+    'Someone asked to reset the password of your Respite account.',
+    ...(seals ? [SEAL] : []),
+  ],
   action: { label: 'Choose a new password', url: `${publicUrl}/reset/${token}` },
   footnote: `The link works once, within ${minutes} minutes. If you did not ask for it, ignore this mail.`,
 });

@@ -49,6 +49,10 @@ export async function changePassword(
   });
 }
 
+/** Whether or not there is any care, or the seal itself would tell the mailbox's holder. */
+const seals = (user: UserRow, sentTo: string): boolean =>
+  user.role === 'member' && sentTo === user.email;
+
 async function mailResetLink(services: Services, email: string): Promise<void> {
   const { db, clock, limits, mail, publicUrl } = services;
   const user = await liveUser(db, email);
@@ -62,7 +66,8 @@ async function mailResetLink(services: Services, email: string): Promise<void> {
       sentTo,
       expiresAt,
     });
-    await mail.send(tx, [resetMail(publicUrl, sentTo, token, RESET_MINUTES)]);
+    const link = { to: sentTo, token, minutes: RESET_MINUTES, seals: seals(user, sentTo) };
+    await mail.send(tx, [resetMail(publicUrl, link)]);
   });
 }
 
@@ -78,8 +83,7 @@ export async function confirmReset(
   const { email } = await services.db.transaction(async (tx) => {
     const { userId, sentTo } = await spendMailedToken(tx, token, 'reset', services.clock.now());
     const user = await userRowOf(tx, userId);
-    // Sealed whether or not there is any care, or the seal itself would tell the mailbox's holder.
-    const careSealed = user.careSealed || (user.role === 'member' && sentTo === user.email);
+    const careSealed = user.careSealed || seals(user, sentTo);
     await changeUser(tx, userId, {
       passwordHash: await hashPassword(password),
       careSealed,

@@ -65,6 +65,7 @@ test('a reset through the work mailbox ends sign-ins and seals care until the co
   const member = await server.addAccount('member');
   const { code } = await member.call(meApi.createRecoveryCode);
   const holder = await resetPassword(member.email);
+  expect((await server.mailTo(member.email))[0].text).toContain('ask for your recovery code');
   await expect(member.call(meApi.get)).rejects.toMatchObject({ status: 401 });
   for (const path of ['/me/export', '/me/recovery-code']) {
     expect((await post(path, undefined, holder)).body.code).toBe('care_sealed');

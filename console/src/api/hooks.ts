@@ -1,4 +1,4 @@
-import { notifications } from '@mantine/notifications';
+import { notifications, type NotificationData } from '@mantine/notifications';
 import type { CallInput, CallResult } from '@respite/core/api/client';
 import type { Endpoint } from '@respite/core/api/endpoint';
 import {
@@ -50,10 +50,16 @@ export function usePages<E extends Endpoint>(
   });
 }
 
+/** One toast at a time, since a stack of them hides the page's title and actions. */
+function toast(data: NotificationData): void {
+  notifications.clean();
+  notifications.show(data);
+}
+
 /** After any change, says so and reads again whatever is on screen. */
 export async function changed(message?: string): Promise<void> {
   await queryClient.invalidateQueries();
-  if (message) notifications.show({ message, color: 'success' });
+  if (message) toast({ message, color: 'success' });
 }
 
 /** A change made by one press. Its success and its failure are both shown as a toast. */
@@ -64,6 +70,6 @@ export function useAction<Input = void>(
   return useMutation({
     mutationFn: act,
     onSuccess: () => changed(done),
-    onError: ({ message }) => notifications.show({ message, color: 'error', autoClose: 10_000 }),
+    onError: ({ message }) => toast({ message, color: 'error', autoClose: 10_000 }),
   });
 }

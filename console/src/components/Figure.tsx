@@ -13,7 +13,7 @@ export function Figure({
         <Text size="sm" c="dimmed" fw={600}>
           {label}
         </Text>
-        <Text fz={26} fw={700} lh={1.4}>
+        <Text fz={{ base: 19, xs: 26 }} fw={700} lh={1.4}>
           {value}
         </Text>
         <Text fz={13} c="dimmed">

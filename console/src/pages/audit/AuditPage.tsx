@@ -1,4 +1,3 @@
-import { Text } from '@mantine/core';
 import { auditApi } from '@respite/core/audit/audit-api';
 import { IconHistory } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -36,19 +35,11 @@ export function AuditPage(): ReactNode {
               columns={[
                 {
                   heading: 'Action',
-                  cell: ({ action, person, actor, companyName }) => (
+                  cell: ({ at, action, person, actor, companyName }) => (
                     <Named
                       name={person ? `${action}: ${person}` : action}
-                      notes={[actor, !own && companyName]}
+                      notes={[dateAndTime(at), actor, !own && companyName]}
                     />
-                  ),
-                },
-                {
-                  heading: 'When',
-                  cell: ({ at }) => (
-                    <Text size="sm" c="dimmed">
-                      {dateAndTime(at)}
-                    </Text>
                   ),
                 },
               ]}

@@ -45,7 +45,7 @@ function CompanyDetail({ company }: { company: Company }): ReactNode {
           >
             {active ? 'Suspend' : 'Reactivate'}
           </Button>
-          <Button onClick={dialog.open}>Edit name or seats</Button>
+          <Button onClick={dialog.open}>Edit</Button>
         </>
       }
     >

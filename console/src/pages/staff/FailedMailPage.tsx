@@ -42,7 +42,11 @@ export function FailedMailPage(): ReactNode {
                     />
                   ),
                 },
-                { heading: 'Queued', cell: ({ createdAt }) => dateAndTime(createdAt) },
+                {
+                  heading: 'Queued',
+                  kind: 'wide',
+                  cell: ({ createdAt }) => dateAndTime(createdAt),
+                },
               ]}
             />
           )}
