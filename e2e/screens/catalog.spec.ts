@@ -56,7 +56,8 @@ test('Home, Explore and yoga', async ({ page, server }) => {
 
   await page.getByRole('tab', { name: 'Explore' }).click();
   await look(page, 'explore');
-  await page.getByRole('radio', { name: 'Fitness' }).click();
+  await button(page, /^Fitness, 6 sessions/).click();
+  await expect(page.getByRole('radio', { name: 'Fitness' })).toBeInViewport();
   await look(page, 'fitness');
   await button(page, 'Filters').click();
   await look(page, 'filters');
@@ -68,4 +69,11 @@ test('Home, Explore and yoga', async ({ page, server }) => {
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('Nothing found')).toBeVisible();
   await look(page, 'nothing-found');
+
+  await page.goto('/home');
+  await button(page, 'Sleepless: Rain on the roof').click();
+  await look(page, 'soundscape');
+  await page.goto(`/sessions/${member.id}`);
+  await expect(page.getByText('This is no longer available')).toBeVisible();
+  await look(page, 'withdrawn');
 });

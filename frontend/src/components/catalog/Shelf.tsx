@@ -1,11 +1,24 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
+import { useDesk } from '../../hooks/useDesk';
 import { space } from '../../theme';
+import { Row } from '../Stack';
 
 /** A row that scrolls sideways, out to the screen's edges, with room for its cards' shadows. */
-export function Shelf({ children }: PropsWithChildren): ReactNode {
+export function Shelf({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollViewInstance> }>): ReactNode {
+  // A mouse cannot scroll sideways.
+  if (useDesk())
+    return (
+      <Row wrap align="stretch">
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -4,14 +4,16 @@ import { NeedCard } from '../../components/catalog/NeedCard';
 import { Shelf } from '../../components/catalog/Shelf';
 import { ThemeCard } from '../../components/catalog/ThemeCard';
 import { Section } from '../../components/Section';
+import { useDesk } from '../../hooks/useDesk';
 import { navigate } from '../../navigation/navigate';
 import { useCatalog } from '../../services/catalog';
 
-const SHOWN = 8;
+const SHOWN = 6;
 
 export function YogaShelf(): ReactNode {
   const { t } = useTranslation('catalog');
   const library = useCatalog().data;
+  const desk = useDesk();
   if (!library?.themes.length) return null;
   return (
     <Section
@@ -20,7 +22,12 @@ export function YogaShelf(): ReactNode {
     >
       <Shelf>
         {library.themes.slice(0, SHOWN).map((theme) => (
-          <ThemeCard key={theme.id} library={library} theme={theme} style={{ width: 168 }} />
+          <ThemeCard
+            key={theme.id}
+            library={library}
+            theme={theme}
+            style={{ width: desk ? 181 : 156 }}
+          />
         ))}
       </Shelf>
       <NeedCard />
