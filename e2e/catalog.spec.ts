@@ -1,4 +1,5 @@
 import { addManySessions, addSession } from '../backend/src/catalog/test/catalog';
+import { button } from './controls';
 import { expect, signIn, test } from './fixture';
 
 test('from the yoga home, through a theme and a class, to a tick and a streak', async ({
@@ -15,38 +16,37 @@ test('from the yoga home, through a theme and a class, to a tick and a streak', 
     traits: ['chair'],
     areas: ['hips', 'wrists'],
   });
-  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   await signIn(page, server, await server.addAccount('member'));
 
-  await button('See all').click();
-  await button(/^Hips, For hips, 0 of 3 done/).click();
-  await button(/^Start here, Hips, gently/).click();
+  await button(page, 'See all').click();
+  await button(page, /^Hips, For hips, 0 of 3 done/).click();
+  await button(page, /^Start here, Hips, gently/).click();
   await expect(page.getByText('Synthetic voice.')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText('Low lunge4 sEasier: Use a chair.');
   await page.getByRole('checkbox', { name: 'Favourite' }).click();
-  await button('Play').click();
+  await button(page, 'Play').click();
 
-  await expect(button(/^Up next, Hips, seated/)).toBeVisible({ timeout: 20_000 });
+  await expect(button(page, /^Up next, Hips, seated/)).toBeVisible({ timeout: 20_000 });
   await page.getByRole('radio', { name: 'Too easy' }).last().click();
-  await expect(button(/^A step up, Hips, deeper/)).toBeVisible();
-  await button('Done').click();
-  await button('Back').click();
-  await expect(button(/^Hips, gently.*Completed/)).toBeVisible();
-  await expect(button(/^A step up, Hips, deeper/)).toBeVisible();
+  await expect(button(page, /^A step up, Hips, deeper/)).toBeVisible();
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Hips, gently.*Completed/)).toBeVisible();
+  await expect(button(page, /^A step up, Hips, deeper/)).toBeVisible();
 
-  await button('Back').click();
-  await expect(button(/^Hips, For hips, 1 of 3 done/)).toBeVisible();
-  await button(/^What do you need now/).click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Hips, For hips, 1 of 3 done/)).toBeVisible();
+  await button(page, /^What do you need now/).click();
   for (const name of ['Hips', 'Wrists', 'On a chair']) {
     await page.getByRole('checkbox', { name, exact: true }).click();
   }
-  await expect(button('Play Hips, seated')).toBeVisible();
+  await expect(button(page, 'Play Hips, seated')).toBeVisible();
 
   await page.goto(`${server.url}/home`);
   await expect(page.getByRole('img', { name: /^Current streak: 1 day/ })).toBeVisible();
   await page.goto(`${server.url}/explore`);
   await page.getByRole('radio', { name: 'Favourites' }).click();
-  await expect(button(/^Hips, /)).toHaveText([/Hips, gently/]);
+  await expect(button(page, /^Hips, /)).toHaveText([/Hips, gently/]);
 });
 
 test('with 5,000 sessions, Explore mounts few rows and downloads the catalog once', async ({

@@ -5,7 +5,7 @@ import { useAction } from '../../api/hooks';
 import { DataTable } from '../../components/DataTable';
 import { Named } from '../../components/Named';
 import { RowMenu } from '../../components/RowMenu';
-import { PUBLISHED, UNPUBLISHED, useDelete } from './items';
+import { useDelete } from './items';
 import { Thumbnail } from './Thumbnail';
 
 const PAGE = 50;
@@ -24,9 +24,13 @@ export interface ItemRow {
 function ItemMenu({ kind, row }: { kind: Kind; row: ItemRow }): ReactNode {
   const { id, name, edit, publishing, permanent } = row;
   const askToDelete = useDelete(kind);
+  const seen =
+    kind === 'program'
+      ? 'Members see those of its sessions that are published.'
+      : 'Members can see it now.';
   const toggle = useAction(
     async () => publishing?.set(!publishing.published),
-    publishing?.published ? UNPUBLISHED : PUBLISHED,
+    publishing?.published ? 'Unpublished. Members no longer see it.' : `Published. ${seen}`,
   );
   return (
     <RowMenu

@@ -32,6 +32,3 @@ export function useDelete(kind: Kind): (id: string, name: string) => void {
       onConfirm: () => remove.mutate(id),
     });
 }
-
-export const PUBLISHED = 'Published. Members can see it now.';
-export const UNPUBLISHED = 'Unpublished. Members no longer see it.';
