@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { JOIN_CLOSES_AFTER, JOIN_OPENS_BEFORE } from '@respite/core/booking/timing';
 import type { Grant } from '@respite/core/calls/calls-api';
 import { callEvents } from '@respite/core/calls/signalling';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { grantJoin } from '../booking/attendance';
 import type { Viewer } from '../booking/records';
 import { appointments } from '../booking/tables';
-import type { Db } from '../infra/database/db';
+import { type Db, prepared } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { isOccupied } from './occupancy';
 import { iceServersFor } from './relay';
@@ -20,8 +20,16 @@ export interface Seats {
 /** A room for each seat, so a replaced device hears nothing even if it never learns that it was. */
 export const seatRoom = (seatId: string): string => `seat:${seatId}`;
 
+const findSeats = prepared((db) =>
+  db
+    .select()
+    .from(callSeats)
+    .where(eq(callSeats.appointmentId, sql.placeholder('appointmentId')))
+    .prepare('call_seats'),
+);
+
 export async function seatsOf(db: Db, { role }: Viewer, appointmentId: string): Promise<Seats> {
-  const seats = await db.select().from(callSeats).where(eq(callSeats.appointmentId, appointmentId));
+  const seats = await findSeats(db).execute({ appointmentId });
   return {
     own: seats.find((seat) => seat.role === role)?.id,
     other: seats.find((seat) => seat.role !== role)?.id,

@@ -17,11 +17,13 @@ export function serveCalls({ socket, account, on, inTurn }: Connection, services
   let entered: { seatId: string; appointment: AppointmentRow } | undefined;
 
   async function admit({ appointmentId, seatId }: Seat) {
-    const appointment = await ownAppointment(services, account, appointmentId);
+    const [appointment, { own, other }] = await Promise.all([
+      ownAppointment(services, account, appointmentId),
+      seatsOf(db, account, appointmentId),
+    ]);
     if (joinState(appointment, +clock.now()) !== 'open') {
       throw new ApiError(403, 'room_closed', 'This call is not open.');
     }
-    const { own, other } = await seatsOf(db, account, appointmentId);
     if (own !== seatId) throw new ApiError(409, 'seat_replaced', 'You joined on another device.');
     return { appointment, other };
   }
