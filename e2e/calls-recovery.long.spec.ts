@@ -19,7 +19,7 @@ test('a call that both join at once survives a restart, a reload, a kill and a s
   await test.step('media and the mute state flow while the server is down', () =>
     server.restart(async () => {
       await press(hers, 'Mute');
-      await expect(his.getByText(/is muted$/)).toBeVisible();
+      await expect(his.getByText('They are muted')).toBeVisible();
       await expectSoundAndPicture(hers, his);
     }));
 

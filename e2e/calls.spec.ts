@@ -32,9 +32,9 @@ test('acceptance check 9: Join is disabled 20 minutes before, and at 10 minutes 
 
   await test.step('each side sees the other mute and switch the camera', async () => {
     await press(hers, 'Mute');
-    await expect(his.getByText(/is muted$/)).toBeVisible();
+    await expect(his.getByText('They are muted')).toBeVisible();
     await press(his, 'Turn camera off');
-    await expect(hers.getByText('Camera off', { exact: true })).toBeVisible();
+    await expect(hers.getByText('Their camera is off')).toBeVisible();
     expect(await devicesInUse(his)).toEqual(['audio']);
     await press(his, 'Turn camera on');
     await expectSoundAndPicture(hers);
@@ -63,5 +63,5 @@ test('a member whose camera is denied is heard, and still hears and sees the psy
   await press(hers, 'Join with audio only');
   await expectSoundAndPicture(hers);
   await expectRising(his, 'audioBytes');
-  await expect(his.getByText('Camera off', { exact: true })).toBeVisible();
+  await expect(his.getByText('Their camera is off')).toBeVisible();
 });

@@ -32,7 +32,7 @@ test('a call, and the class that is suggested after it', async ({ server, device
   await expectSoundAndPicture(hers);
   await hers.evaluate(reportLoss);
   await press(his, 'Mute');
-  await expect(hers.getByText(/is muted$/)).toBeVisible();
+  await expect(hers.getByText('They are muted')).toBeVisible();
   await look(his, 'call');
 
   server.clock.set(addMinutes(start, 45));
@@ -63,6 +63,7 @@ test('a call, and the class that is suggested after it', async ({ server, device
 
   const suggestion = hers.getByRole('button', { name: `Suggested by ${LONG_NAME}` });
   await expect(suggestion).toContainText(TITLE);
+  await suggestion.scrollIntoViewIfNeeded();
   await look(hers, 'home');
   await press(hers, 'Put the suggestion away');
   await expect(suggestion).toBeHidden();

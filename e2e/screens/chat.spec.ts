@@ -9,6 +9,9 @@ import { write } from '../chat-drill';
 import { expect, test } from '../devices';
 import { LONG_NAME, look, lookAtTrouble } from './look';
 
+// The app words a wait by the device's clock, so the server's must be the real one too.
+test.use({ serverOptions: {} });
+
 const WORRY =
   'I have been sleeping badly since my deadlines moved, and I wake at four with the list already running.';
 
@@ -56,7 +59,7 @@ test('a member’s chat, from no therapist to one who leaves', async ({ server, 
   await look(page, 'refused');
   await press(page, 'Send again');
   await expect(page.getByText(/^Sent /)).toBeVisible();
-  await page.getByRole('button', { name: /^Earlier conversation/ }).click();
+  await page.getByRole('button', { name: /^Chat until/ }).click();
   await expect(page.getByText(WORRY)).toBeVisible();
   await look(page, 'earlier');
 });
@@ -72,7 +75,7 @@ test('a therapist’s inbox, hours and thread', async ({ server, device }) => {
   await look(page, 'inbox');
 
   await page.getByRole('button', { name: /Reply hours/ }).click();
-  await page.getByRole('dialog').getByText('Sat').click();
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
   await look(page, 'hours');
   await press(page, 'Save');
   await expect(page.getByText(/^Mon–Sat/)).toBeVisible();

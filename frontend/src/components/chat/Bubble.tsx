@@ -74,7 +74,7 @@ export function UnsentBubble({
     <Bubble content={content} look="unsent" loadClip={() => voice.read(unsent.clientId)}>
       {refusal ? (
         <>
-          <Text variant="caption" color="error" role="alert">
+          <Text variant="caption" color="error" role="alert" style={{ textAlign: 'right' }}>
             {t('refused', { refusal })}
           </Text>
           <Row gap="none">

@@ -5,7 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isToday } from 'date-fns/isToday';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, FlatList, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useUser } from '../../services/account';
 import { useMessages } from '../../services/chat/queries';
 import { useSocketEvent } from '../../services/socket';
@@ -54,7 +54,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   if (rows.length === 0) {
     const audience = user.role === 'member' ? 'member' : 'therapist';
     return (
-      <View style={styles.empty}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
         <QueryView query={history}>
           {() => (
             <EmptyState
@@ -64,7 +64,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
             />
           )}
         </QueryView>
-      </View>
+      </ScrollView>
     );
   }
 
@@ -114,7 +114,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
 }
 
 const styles = StyleSheet.create({
-  empty: { flex: 1, padding: space.lg, overflow: 'hidden' },
+  empty: { flexGrow: 1, padding: space.lg },
   list: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   day: { marginTop: space.lg, marginBottom: space.sm },
 });

@@ -2,7 +2,7 @@ export const call = {
   private: 'Only the two of you. Calls are never recorded.',
   ownPicture: 'Your picture',
   theirPicture: 'Live picture of {{name}}',
-  theyAreMuted: '{{name}} is muted',
+  theyAreMuted: 'They are muted',
   settings: {
     open: 'Open settings',
     find: 'Find the settings',
@@ -59,8 +59,8 @@ export const call = {
       message: 'The connection dropped. Stay here and the call will carry on.',
     },
     left: { title: '{{name}} has left', message: 'If they come back, the call carries on.' },
-    cameraOff: { title: '{{name}}', message: 'Camera off' },
-    audioOnly: { title: '{{name}}', message: 'Audio only' },
+    cameraOff: { title: 'Their camera is off', message: 'The call carries on with sound.' },
+    audioOnly: { title: 'Audio only', message: 'Neither picture is being sent.' },
   },
   time: {
     startsAt: 'Starts at {{time}}',
@@ -84,7 +84,10 @@ export const call = {
   outside: {
     bookAgain: 'Book again',
     rejoin: 'Rejoin',
-    early: { title: "It isn't time yet", message: 'You can join from {{moment}}.' },
+    early: {
+      title: "It isn't time yet",
+      message: 'You can join from {{moment}}. There is no need to stay here until then.',
+    },
     hungUp: {
       title: 'You left the call',
       message: 'Your camera and microphone are off. Take a moment before whatever comes next.',

@@ -9,7 +9,7 @@ export const chat = {
   offline: "You're offline. What you send will go as soon as you are back.",
   messages: 'Messages',
   earlierMessages: 'Earlier messages',
-  earlierThread: 'Earlier conversation, to {{date}}',
+  earlierThread: 'Chat until {{date}}',
   therapistLeft: 'This therapist has left Respite. You can still read what you shared.',
   arrived: 'New message from {{name}}',
   today: 'Today',

@@ -98,7 +98,7 @@ test('a member checks, waits, talks, locks the phone and hangs up', async () => 
 
   const data = JSON.stringify({ muted: true, cameraOn: true, audioOnly: false });
   await act(async () => peer().channel.emit('message', { data }));
-  await announced('Noor is muted');
+  await announced('They are muted');
   await hangUp();
 });
 

@@ -24,12 +24,12 @@ export function CallHeader({ appointment, name, call }: Props): ReactNode {
   const time = formatTime(appointment.start);
   const clock = count > appointment.durationMin ? 'startsAt' : count > 0 ? 'left' : 'up';
   const muted =
-    call.phase === 'connected' && call.theirStatus?.muted ? t('theyAreMuted', { name }) : undefined;
+    call.phase === 'connected' && call.theirStatus?.muted ? t('theyAreMuted') : undefined;
   useAnnouncement(muted);
   return (
     <Column gap="sm" align="flex-start" style={styles.header}>
       <View style={styles.plate}>
-        <Text variant="h4" heading={1} numberOfLines={2}>
+        <Text variant="h4" heading={1} numberOfLines={1}>
           {name}
         </Text>
         <Text variant="caption">{t(`time.${clock}`, { count, time })}</Text>

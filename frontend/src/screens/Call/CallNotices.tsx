@@ -37,6 +37,7 @@ export function CallNotices({ appointment, call, devices }: Props): ReactNode {
             variant="outline"
             label={t('weak.action')}
             onPress={() => setAudioOnly(true)}
+            style={{ alignSelf: 'flex-start' }}
           />
         </Notice>
       )}

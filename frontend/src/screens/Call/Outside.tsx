@@ -60,7 +60,11 @@ export function Outside({ appointment: stored, exit, onRejoin }: Props): ReactNo
       {joinState(appointment, now) === 'open' && (
         <Button variant="outline" label={t('outside.rejoin')} onPress={onRejoin} />
       )}
-      <Button variant="text" label={t('common:done')} onPress={goBack} />
+      <Button
+        variant={situation === 'early' && !fellThrough ? 'outline' : 'text'}
+        label={t('common:done')}
+        onPress={goBack}
+      />
     </>
   );
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Feed } from '../../device/Feed';
 import { makeStyles, radius } from '../../theme';
 import type { Devices } from './useDevices';
@@ -8,9 +8,15 @@ import type { Devices } from './useDevices';
 export function OwnPicture({ devices: { camera, facing } }: { devices: Devices }): ReactNode {
   const { t } = useTranslation('call');
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
   if (!camera.track) return null;
   return (
-    <View accessible role="img" aria-label={t('ownPicture')} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('ownPicture')}
+      style={[styles.frame, width > height && styles.wide]}
+    >
       <Feed track={camera.track} fit="cover" mirror={facing === 'user'} onTop />
     </View>
   );
@@ -25,4 +31,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  wide: { width: 208, height: 117 },
 }));

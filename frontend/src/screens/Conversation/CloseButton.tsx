@@ -2,7 +2,7 @@ import { chatApi } from '@respite/core/chat/chat-api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import { goBack } from '../../navigation/navigate';
 import { api } from '../../services/api';
@@ -25,5 +25,12 @@ export function CloseButton({ conversationId }: { conversationId: string }): Rea
     if (sure) close.mutate();
   }
 
-  return <Button variant="text" label={t('close.action')} busy={close.isPending} onPress={ask} />;
+  return (
+    <IconButton
+      icon="archive-outline"
+      label={t('close.action')}
+      disabled={close.isPending}
+      onPress={ask}
+    />
+  );
 }
