@@ -37,7 +37,9 @@ test('a call, and the class that is suggested after it', async ({ server, device
 
   server.clock.set(addMinutes(start, 45));
   // Returning to the app compares clocks with the server.
-  await hers.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await hers.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
   await expect(hers.getByText(/About five minutes left/)).toBeVisible({ timeout: 40_000 });
   await expect(hers.getByText(/connection is weak/)).toBeVisible();
   await look(hers, 'call-notices');
