@@ -7,7 +7,7 @@ export interface Notice {
   path: string;
 }
 
-export interface Alarm extends Notice {
+interface Alarm extends Notice {
   onTime: () => Promise<void>;
 }
 

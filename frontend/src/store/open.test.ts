@@ -4,6 +4,7 @@ import { signedIn, userDataWiped } from './account';
 import { dequeued, drafted, queued } from './chat';
 import { migrations } from './migrations';
 import { openStore, STATE_KEY } from './open';
+import { reducer, type RootState } from './reducer';
 import released from './saved-v0.json';
 import { storage } from './storage';
 
@@ -28,7 +29,13 @@ describe('an upgrade', () => {
 
   // Never edit the file. When a migration changes a field, expect its new form here.
   test('opens the first release’s saved state whole', async () => {
-    expect((await start()).store.getState()).toMatchObject(state);
+    const opened = (await start()).store.getState();
+    expect(opened).toMatchObject(state);
+
+    // A field that was renamed with no conversion would lie here unread.
+    for (const [slice, initial] of Object.entries(reducer(undefined, userDataWiped()))) {
+      expect(Object.keys(opened[slice as keyof RootState])).toEqual(Object.keys(initial));
+    }
   });
 
   test('gives a field that is new its initial value', async () => {

@@ -24,7 +24,7 @@ const read = async (): Promise<Saved | null> =>
   JSON.parse((await storage.getItem(STATE_KEY)) ?? 'null');
 const ownerOf = (state: RootState): string | undefined => state.account.user?.id;
 
-export interface OpenStore {
+interface OpenStore {
   store: Store<RootState>;
   persistor: Persistor;
   /**

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, useWindowDimensions } from 'react-native';
 import { haptics } from '../../device/haptics';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
@@ -35,6 +35,7 @@ function WellDone({ now }: { now: NowPlaying }): ReactNode {
   const { t } = useTranslation(['player', 'common']);
   const { colors, tints } = useTheme();
   const online = useOnline();
+  const disc = useWindowDimensions().height < 750 ? 64 : 96;
   useAnnouncement(t('finish.title'));
   useEffect(() => {
     if (AppState.currentState === 'active') haptics.success();
@@ -46,8 +47,8 @@ function WellDone({ now }: { now: NowPlaying }): ReactNode {
       footer={<Button label={t('common:done')} onPress={stopPlayback} />}
     >
       <Column grow align="center" justify="center" gap="lg" style={{ flexBasis: 'auto' }}>
-        <Halo size={96} breathing>
-          <IconTile name="check" size={96} round />
+        <Halo size={disc} breathing>
+          <IconTile name="check" size={disc} round />
         </Halo>
         <Column gap="xs">
           <Text variant="h1" heading={1} center>
