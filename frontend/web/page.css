@@ -50,6 +50,11 @@ textarea {
 :focus-visible {
   outline-offset: 2px;
 }
+/* These reach the window's edge, where a ring outside them would not show. */
+[data-scroller]:focus-visible,
+[data-testid='modal-backdrop']:focus-visible {
+  outline-offset: -2px;
+}
 * {
   scrollbar-width: thin;
 }

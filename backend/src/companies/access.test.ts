@@ -80,6 +80,7 @@ beforeAll(async () => {
 test('only these routes are open to anyone', () => {
   const open = operations.filter((operation) => operation['x-access'] === 'open');
   expect(open.map(nameOf).sort()).toEqual([
+    'GET /api/crash-reports',
     'GET /api/health',
     'GET /api/openapi.json',
     'POST /api/auth/login',

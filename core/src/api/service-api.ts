@@ -11,6 +11,13 @@ export const serviceApi = {
     access: 'open',
     reply: z.object({ ok: z.literal(true) }),
   }),
+  crashReports: endpoint({
+    method: 'GET',
+    path: '/crash-reports',
+    summary: 'Where a browser sends its crash reports, if anywhere',
+    access: 'open',
+    reply: z.object({ dsn: z.string().nullable() }),
+  }),
   openapi: endpoint({
     method: 'GET',
     path: '/openapi.json',

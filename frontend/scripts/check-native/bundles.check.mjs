@@ -20,8 +20,13 @@ const OTHER_PLATFORM_LIBRARY = {
 };
 
 /** What Node and browsers have, so that tests pass, and Hermes lacks or gets wrong. */
-const NOT_IN_HERMES =
-  /\.(toSorted|randomUUID)\(|\bIntl\.(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames)\b|\btimeZone:|\b(window|document|localStorage|navigator)\.[a-z]\w*\(/;
+const NOT_IN_HERMES = [
+  /\.(toSorted|randomUUID|fromAsync|isWellFormed|toWellFormed)\(/,
+  /\bIntl\.(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames|DurationFormat|Locale)\b/,
+  /\btimeZone:|\bsupportedValuesOf\b|'@date-fns\/tz'/,
+  /(?<![.\w])(window|document|localStorage|sessionStorage|indexedDB|navigator|crypto|Buffer)\.[a-z]\w*/,
+  /\bnew (TextDecoder|BroadcastChannel|ReadableStream|Worker)\b|from 'node:/,
+];
 
 for (const platform of PLATFORMS) {
   describe(`the ${platform} release bundle`, () => {
@@ -83,7 +88,7 @@ for (const platform of PLATFORMS) {
 
     it('uses nothing that Hermes lacks', () => {
       assert.deepEqual(
-        ours.filter((path) => NOT_IN_HERMES.test(read(path))),
+        ours.filter((path) => NOT_IN_HERMES.some((use) => use.test(read(path)))),
         [],
       );
     });

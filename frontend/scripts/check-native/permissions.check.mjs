@@ -27,6 +27,8 @@ const NEEDS = [
     ios: ['NSLocalNetworkUsageDescription'],
   },
   { use: /react-native-haptic-feedback/, android: ['VIBRATE'] },
+  // It links the Photos framework, and the App Store refuses an upload without the string.
+  { use: /react-native-fs/, ios: ['NSPhotoLibraryUsageDescription'] },
   { use: /'Steps'/, android: ['health.READ_STEPS'] },
   { use: /'Distance'/, android: ['health.READ_DISTANCE'] },
   {
@@ -87,4 +89,12 @@ it('iOS declares every permission that the code asks for', () => {
   assert.deepEqual(pods.split(' ').sort(), needed('pod').sort());
   // A new prompt needs a row in NEEDS.
   assert.deepEqual(found(code, /PERMISSIONS\.IOS\.(\w+)/g).sort(), ['CAMERA', 'MICROPHONE']);
+});
+
+it('Android opens the same links as the server offers to iOS', () => {
+  const [offered] = found(read('../backend/src/infra/http/pages.ts'), /APP_LINKS = \[(.+)\]/g);
+  assert.deepEqual(
+    found(read('android/app/src/main/AndroidManifest.xml'), /pathPrefix="(.+)"/g),
+    found(offered, /'(.+?)\*'/g),
+  );
 });

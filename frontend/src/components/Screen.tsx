@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDesk } from '../hooks/useDesk';
 import { useOnline } from '../hooks/useOnline';
 import { layout, makeStyles, space } from '../theme';
 import { Header, type HeaderProps } from './Header';
 import { Notice } from './Notice';
+import { Scroller } from './Scroller';
 
 interface Props extends HeaderProps {
   /** Stays at the bottom, above the keyboard: the main action, or a composer. */
@@ -71,8 +72,7 @@ export function Screen({
             )}
           </View>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <Scroller
               contentContainerStyle={[styles.column, styles.content]}
               refreshControl={
                 onRefresh && (
@@ -81,7 +81,7 @@ export function Screen({
               }
             >
               {children}
-            </ScrollView>
+            </Scroller>
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { space, type Tone } from '../theme';
 import { IconButton } from './Button';
 import { Emblem } from './Emblem';
 import type { IconName } from './Icon';
+import { Scroller } from './Scroller';
 import { SheetFrame } from './SheetFrame';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -57,9 +58,7 @@ export function Sheet({
       {/* A phone draws a modal in a window of its own, outside the app's gestures and toast. */}
       <GestureHandlerRootView style={styles.fill}>
         <SheetFrame header={header} onClose={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
           {footer ? (
             <Column gap="sm" style={styles.footer}>
               {footer}

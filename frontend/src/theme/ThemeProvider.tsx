@@ -1,5 +1,5 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { useAppSelector } from '../store';
 import { fonts, radius, ThemeContext, themes } from '.';
@@ -44,6 +44,11 @@ export function ThemeScope({
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const preference = useAppSelector((state) => state.preferences.theme);
+  // What the platform draws follows too: pickers, the keyboard, scroll bars.
+  useEffect(
+    () => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    [preference],
+  );
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   return <ThemeScope scheme={preference === 'system' ? system : preference}>{children}</ThemeScope>;
 }

@@ -16,11 +16,13 @@ const FILE_TYPES: Record<string, string> = {
   '.webp': 'image/webp',
 };
 
-export function serviceRoutes(route: Route, { db, files }: Services): void {
+export function serviceRoutes(route: Route, { db, files, settings }: Services): void {
   route(serviceApi.health, async () => {
     await db.execute(sql`select 1`);
     return { ok: true as const };
   });
+
+  route(serviceApi.crashReports, () => ({ dsn: settings.SENTRY_DSN ?? null }));
 
   let openapi: Buffer | undefined;
   route(serviceApi.openapi, async ({ reply }) => {

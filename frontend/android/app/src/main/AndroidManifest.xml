@@ -78,6 +78,7 @@
                 <data android:host="${linkHost}" />
                 <data android:pathPrefix="/invite/" />
                 <data android:pathPrefix="/reset/" />
+                <data android:pathPrefix="/verify/" />
             </intent-filter>
             <!-- Health Connect's privacy link, up to Android 13 -->
             <intent-filter>
