@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import type { Locator, Page } from '@playwright/test';
+
 import { startTestServer } from '../backend/src/test/server';
 import { signInToConsole } from './console';
+import { button } from './controls';
 import { expect, signIn, test } from './fixture';
 
 const MAX_FIRST_SCREEN_BYTES = 500_000;
-const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name });
 
 test('the code of the first screen arrives compressed, within 500 KB, and is cached for good', async ({
   page,

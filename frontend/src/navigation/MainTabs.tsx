@@ -41,6 +41,10 @@ export function MainTabs(): ReactNode {
     <Tabs.Navigator
       tabBar={(bar) => <TabBar {...bar} />}
       screenOptions={{ headerShown: false, ...options }}
+      // A slow tap counts as a long press, which would otherwise do nothing.
+      screenListeners={({ navigation, route }) => ({
+        tabLongPress: () => navigation.navigate(route.name),
+      })}
     >
       {TABS[audience]?.map((tab) => (
         <Tabs.Screen
