@@ -16,6 +16,7 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
+      refetchOnReconnect: true,
       retry: (failures, error) => error instanceof UnreachableError && failures < 1,
     },
     mutations: { networkMode: 'always' },
