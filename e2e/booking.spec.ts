@@ -1,19 +1,16 @@
-import { expect, type Locator, type Page } from '@playwright/test';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { at, book, cancel } from '../backend/src/booking/test/actions';
 import { test } from './booking-stage';
+import { button, heading, tab } from './controls';
+import { expect } from './fixture';
 
 // The server is at 08:00 UTC on Monday 1 March 2027, whatever the browser's own clock says.
 const WEDNESDAY = ['03-03T08:00', '03-03T11:00'] as const;
 
-const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
-
 test('acceptance check 7: a second booking is refused with an explanation', async ({ stage }) => {
   const [member, psychologist] = await stage.pair(WEDNESDAY);
   const page = await stage.open(member, '/', 'Asia/Kolkata');
-  await page.getByRole('tab', { name: /Support/ }).click();
+  await tab(page, 'Support').click();
   await button(page, /Book a psychologist/).click();
   await button(page, /Next free/).click();
   await expect(page.getByText(/Shown in (Kolkata|Calcutta) time/)).toBeVisible();
@@ -101,7 +98,7 @@ test('a psychologist sets hours, sees a booking arrive, is warned, and cancels',
   await expect(
     home.getByText('No slots in the next 14 days — message a therapist instead.'),
   ).toBeVisible();
-  await home.getByRole('tab', { name: /Support/ }).click();
+  await tab(home, 'Support').click();
 
   const desk = await stage.open(psychologist, '/', 'Europe/Paris');
   await button(desk, /Complete your profile/).click();
@@ -127,7 +124,7 @@ test('a psychologist sets hours, sees a booking arrive, is warned, and cancels',
   await expect(desk.getByRole('alert')).toContainText('02:30 does not exist on this day');
   await button(desk, 'Close').click();
 
-  await desk.getByRole('tab', { name: /Agenda/ }).click();
+  await tab(desk, 'Agenda').click();
   await desk.getByRole('radio', { name: 'Tuesday 2 March, 1 appointment' }).click();
   await button(desk, /^10:00/).click();
   await button(desk, 'Cancel appointment').click();

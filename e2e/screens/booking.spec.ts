@@ -1,4 +1,3 @@
-import type { Locator, Page } from '@playwright/test';
 import { meApi } from '@respite/core/accounts/me-api';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { availabilityApi } from '@respite/core/booking/availability-api';
@@ -9,12 +8,9 @@ import { at, book, cancel, slotsOf } from '../../backend/src/booking/test/action
 import type { TestAccount } from '../../backend/src/test/people';
 import { test } from '../booking-stage';
 import { chooseFile } from '../console';
+import { button, heading, tab } from '../controls';
 import { expect } from '../fixture';
 import { LONG_NAME, look, lookAtTrouble } from './look';
-
-const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
 
 // The server is at 08:00 UTC on Monday 1 March 2027.
 const HOURS = [1, 2, 3, 5].flatMap((weekday) => [
@@ -83,7 +79,7 @@ test('a member chooses, books, and hears of a cancellation', async ({ stage, ser
   await button(page, 'Cancel appointment').click();
   await look(page, 'cancel');
   await button(page, 'Keep it').click();
-  await page.getByRole('tab', { name: /Support/ }).click();
+  await tab(page, 'Support').click();
   await expect(heading(page, 'Next appointment')).toBeVisible();
   await button(page, /Book a psychologist/).click();
   await button(page, /First available/).click();
@@ -130,7 +126,7 @@ test('a psychologist reopens a slot, edits hours and adds a photo', async ({ sta
   await expect(page.getByText('Members can book this slot again')).toBeVisible();
   expect(await slotsOf(late, psychologist)).toContain('03-01T16:00');
 
-  await page.getByRole('tab', { name: /Availability/ }).click();
+  await tab(page, 'Availability').click();
   await button(page, /^Tuesday/).click();
   await page.getByLabel('To', { exact: true }).last().fill('18:00');
   await expect(

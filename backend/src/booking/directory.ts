@@ -2,6 +2,7 @@ import type { Profile } from '@respite/core/booking/psychologist-api';
 import { and, gt, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { prepared } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import type { Services } from '../infra/services';
 import { profileColumns, withPhotoUrl } from './profile';
 import {
@@ -34,11 +35,12 @@ export async function listPsychologists(
 ): Promise<{ items: (Profile & { nextSlot: Date | null })[]; nextCursor?: string }> {
   const now = +services.clock.now();
   const rows = await findPage(services.db).execute({ cursor, ...periodAt(now) });
-  const items = rows.slice(0, PAGE_SIZE).map(({ profile, schedule }) => {
+  const page = pageOf(rows, PAGE_SIZE, ({ profile }) => profile.id);
+  const items = page.items.map(({ profile, schedule }) => {
     const [next] = slotsOf(schedule, now, 1);
     return { ...withPhotoUrl(services, profile), nextSlot: next ? new Date(next) : null };
   });
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return { ...page, items };
 }
 
 export async function listSlots(

@@ -6,6 +6,7 @@ import type * as z from 'zod';
 import { users } from '../accounts/tables';
 import type { Account } from '../infra/account';
 import type { Db } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { portraitColumns, withPhotoUrl } from './profile';
@@ -82,7 +83,7 @@ async function findShown(
     .leftJoin(practices, practiceOfUser)
     .where(and(belongsTo(viewer), where))
     .orderBy(desc(appointments.start), desc(appointments.id))
-    .limit(PAGE_SIZE);
+    .limit(PAGE_SIZE + 1);
   return rows.map(({ row, ...people }) => present(services, viewer, row, people));
 }
 
@@ -113,7 +114,7 @@ export async function listAppointments(
         : undefined,
     ),
   );
-  return { items, nextCursor: items[PAGE_SIZE - 1]?.id };
+  return pageOf(items, PAGE_SIZE, ({ id }) => id);
 }
 
 /** The first slot before the member's own that was not on offer when they chose it. */

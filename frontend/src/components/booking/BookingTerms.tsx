@@ -4,6 +4,7 @@ import { isLateCancellation } from '@respite/core/booking/timing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnAppointments } from '../../services/appointments';
+import { space } from '../../theme';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -30,9 +31,14 @@ export function BookingTerms({ psychologist, start, replaced, now }: Props): Rea
           <Avatar name={psychologist.displayName} uri={psychologist.photoUrl} size={56} />
           <Column gap="none" grow>
             <Text variant="h4">{fullDay(start)}</Text>
-            <Text variant="label" color="brand">
-              {t('confirm.times', { times: sessionTimes(start), zone: zoneLabel() })}
-            </Text>
+            <Row gap="none" wrap style={{ columnGap: space.sm }}>
+              <Text variant="label" color="brand">
+                {sessionTimes(start)}
+              </Text>
+              <Text variant="small" color="secondary">
+                {zoneLabel()}
+              </Text>
+            </Row>
             <Text variant="small" color="secondary">
               {t('with', { name: psychologist.displayName })}
             </Text>

@@ -27,7 +27,7 @@ export function CancellationNotice({ appointment }: { appointment: Appointment }
         <Button
           compact
           variant="outline"
-          label={t('notice.rebook')}
+          label={t('appointment.bookAgain')}
           onPress={() => bookAgain(appointment)}
         />
         <Button

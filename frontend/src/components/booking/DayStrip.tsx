@@ -2,11 +2,13 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { haptics } from '../../device/haptics';
+import { useDesk } from '../../hooks/useDesk';
 import { layout, makeStyles, radius, space } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ChoiceStrip } from './ChoiceStrip';
 import { fullDay } from './wording';
 
 const WIDE_DAY = 50;
@@ -22,12 +24,13 @@ interface Props {
   onSelect: (day: Date) => void;
 }
 
-/** A week fills the width. More days scroll. */
+/** A week fills the width. More days scroll, or at a desk take two rows. */
 export function DayStrip({ days, describe, selected, today, onSelect }: Props): ReactNode {
   const { t } = useTranslation('booking');
   const styles = useStyles();
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolls = days.length > 7;
+  const desk = useDesk();
   const tight = useWindowDimensions().width < WEEK_WIDTH && !scrolls;
   const position = days.findIndex(({ day }) => isSameDay(day, selected));
   useEffect(() => {
@@ -35,15 +38,7 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
   }, [position, scrolls]);
 
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('day')}
-      style={styles.strip}
-      contentContainerStyle={[styles.days, tight && styles.tight]}
-    >
+    <ChoiceStrip ref={strip} label={t('day')} style={tight ? styles.tight : styles.days}>
       {days.map(({ day, count }, index) => {
         const chosen = index === position;
         const ink = chosen ? 'onBrand' : count > 0 ? 'text' : 'secondary';
@@ -59,7 +54,7 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
             }}
             style={[
               styles.day,
-              scrolls && styles.wide,
+              scrolls && (desk ? styles.eighth : styles.wide),
               count > 0 && styles.filled,
               isSameDay(day, today) && styles.today,
               chosen && styles.chosen,
@@ -75,14 +70,13 @@ export function DayStrip({ days, describe, selected, today, onSelect }: Props): 
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ChoiceStrip>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  days: { flexGrow: 1, gap: GAP, paddingHorizontal: space.lg },
-  tight: { gap: 0, paddingHorizontal: GAP },
+  days: { gap: GAP },
+  tight: { paddingHorizontal: GAP },
   day: {
     flexGrow: 1,
     minWidth: layout.touch,
@@ -94,6 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.page,
   },
+  eighth: { flexGrow: 0, width: '11.5%' },
   wide: { minWidth: WIDE_DAY },
   filled: { backgroundColor: colors.card, borderColor: colors.border },
   today: { borderColor: colors.brand },

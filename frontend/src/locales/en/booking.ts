@@ -88,7 +88,6 @@ export const booking = {
       yes: 'Move my appointment',
       no: 'Keep my current time',
     },
-    times: '{{times}} · {{zone}}',
     terms:
       'You can move or cancel it whenever you need to. A day’s notice frees the time for someone else.',
     termsSoon:
@@ -161,7 +160,6 @@ export const booking = {
   notice: {
     title: 'Your appointment was cancelled',
     toast: 'We’re sorry: your appointment was cancelled',
-    rebook: 'Choose another time',
     dismiss: 'Dismiss',
   },
   reminders: {

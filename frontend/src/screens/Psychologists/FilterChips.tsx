@@ -1,8 +1,8 @@
 import { LANGUAGES, SPECIALTIES, type Psychologist } from '@respite/core/booking/psychologist-api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Filters } from '../../components/booking/choices';
+import { ChoiceStrip } from '../../components/booking/ChoiceStrip';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Stack';
 import { space } from '../../theme';
@@ -20,13 +20,7 @@ function Line<Value extends string>(line: LineProps<Value>): ReactNode {
   const { label, anyLabel, values, labelOf, chosen, onChoose } = line;
   if (values.length < 2 && !chosen) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={label}
-      contentContainerStyle={styles.line}
-    >
+    <ChoiceStrip label={label} style={{ columnGap: space.sm }}>
       {[undefined, ...values].map((value) => (
         <Chip
           key={value ?? ''}
@@ -36,7 +30,7 @@ function Line<Value extends string>(line: LineProps<Value>): ReactNode {
           onPress={() => onChoose(value)}
         />
       ))}
-    </ScrollView>
+    </ChoiceStrip>
   );
 }
 
@@ -50,7 +44,7 @@ interface Props {
 export function FilterChips({ all, filters, onChange }: Props): ReactNode {
   const { t } = useTranslation('booking');
   return (
-    <Column gap="xs" style={styles.lines}>
+    <Column gap="xs">
       <Line
         label={t('directory.topic')}
         anyLabel={t('directory.anyTopic')}
@@ -70,8 +64,3 @@ export function FilterChips({ all, filters, onChange }: Props): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: { marginHorizontal: -space.lg },
-  line: { gap: space.sm, paddingHorizontal: space.lg },
-});
