@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
+import { button } from './controls';
 import { watchMedia } from './media';
 
 export const BOTH_DEVICES = { permissions: ['camera', 'microphone'] };
 
-export const press = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click();
+export const press = (page: Page, name: string): Promise<void> => button(page, name).click();
 
 /** Opens the check before joining. */
 export async function openCall(

@@ -53,7 +53,11 @@ test('text and voice written offline go later, and the therapist hears them and 
     await hers.mouse.up();
     await hers.goto('about:blank');
   });
-  await hers.goto('/support');
+  await test.step('an upload that hangs is tried again on the next connection', async () => {
+    await hers.route('**/api/uploads', () => {}, { times: 1 });
+    await Promise.all([hers.waitForRequest('**/api/uploads'), hers.goto('/support')]);
+    await server.restart();
+  });
 
   const his = await device(therapist);
   await his.goto('/inbox');

@@ -3,6 +3,7 @@ import { and, asc, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
 import type { Db } from '../infra/database/db';
+import { pageOf } from '../infra/database/page';
 import { notFound } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { replyWindowsOf } from './reply-hours';
@@ -70,7 +71,7 @@ const findOne = forEitherSide('conversation', (db, theirs, own) =>
 const findPage = forEitherSide('conversations', (db, theirs, own) =>
   selectShown(db, theirs, own)
     .orderBy(...ORDER[own.person], conversations.id)
-    .limit(PAGE_SIZE)
+    .limit(PAGE_SIZE + 1)
     .offset(sql.placeholder('offset')),
 );
 
@@ -94,10 +95,8 @@ export async function listConversations(
     await assignTherapist(services, reader.id);
     rows = await findPage(services.db, reader, { offset });
   }
-  return {
-    items: await Promise.all(rows.map((row) => present(services, reader, row))),
-    nextCursor: rows.length === PAGE_SIZE ? String(offset + PAGE_SIZE) : undefined,
-  };
+  const shown = await Promise.all(rows.map((row) => present(services, reader, row)));
+  return pageOf(shown, PAGE_SIZE, () => String(offset + PAGE_SIZE));
 }
 
 export async function showConversation(

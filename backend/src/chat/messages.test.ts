@@ -114,6 +114,13 @@ test('a clip is measured by the server, and must be playable audio of 1 to 120 s
   }
 });
 
+test.each(['audio/mp4', 'audio/x-m4a', 'audio/wav'])('a clip may be sent as %s', async (type) => {
+  const body = new Uint8Array(type === 'audio/wav' ? await wavOf(120) : await mp4Of(120));
+  const sending = { as: await server.addAccount('member'), headers: { 'content-type': type } };
+  const answer = await server.request('POST', '/uploads', { ...sending, body });
+  expect([answer.status, Math.round(answer.body.durationSec)]).toEqual([201, 120]);
+});
+
 test('only its two people read a thread, write in it, or fetch its clips', async () => {
   const { member, therapist, params } = await open();
   const stranger = await sideOf(server, (await open()).member, params.id);

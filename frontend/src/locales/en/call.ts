@@ -59,7 +59,7 @@ export const call = {
       message: 'The connection dropped. Stay here and the call will carry on.',
     },
     left: { title: '{{name}} has left', message: 'If they come back, the call carries on.' },
-    cameraOff: { title: 'Their camera is off', message: 'The call carries on with sound.' },
+    cameraOff: { title: 'Their camera is off', message: 'You will see them when they turn it on.' },
     audioOnly: { title: 'Audio only', message: 'Neither picture is being sent.' },
   },
   time: {

@@ -19,10 +19,24 @@ function mayPass(error: unknown): boolean {
   return error.status >= 500 || [401, 403, 429].includes(error.status);
 }
 
+/** An upload has no time limit, so one into a dead network would hold up the queue for ever. */
+async function upload(file: ArrayBuffer): Promise<{ audioKey: string }> {
+  const attempt = new AbortController();
+  const giveUp = () => attempt.abort();
+  socket.on('disconnect', giveUp);
+  try {
+    return await api.call(chatApi.upload, { file, signal: attempt.signal });
+  } catch (error) {
+    throw attempt.signal.aborted ? new UnreachableError() : error;
+  } finally {
+    socket.off('disconnect', giveUp);
+  }
+}
+
 async function outgoingOf(unsent: Unsent): Promise<Outgoing> {
   const { conversationId, clientId } = unsent;
   if (unsent.kind === 'text') return { conversationId, clientId, kind: 'text', body: unsent.body };
-  const { audioKey } = await api.call(chatApi.upload, { file: await voice.read(clientId) });
+  const { audioKey } = await upload(await voice.read(clientId));
   return { conversationId, clientId, kind: 'voice', audioKey };
 }
 
