@@ -76,6 +76,10 @@ export async function startServer(
 
     const gate = createGate(services);
     const app = await createApp(services);
+    if (settings.METRICS_PORT) {
+      const { serveMetrics } = await import('./infra/metrics');
+      closers.push(await serveMetrics(settings.METRICS_PORT, { app, services, redis }));
+    }
     const route = createRoute(app, services, gate);
     serviceRoutes(route, services);
     for (const subject of subjects) subject.routes?.(route, services);

@@ -1,6 +1,6 @@
 import { inviteFirstOperator } from '../accounts/first-operator';
 import { holdsDemo } from '../demo/company';
-import { isTrial, readSettings } from '../infra/settings';
+import { doubtsAbout, isTrial, readSettings } from '../infra/settings';
 import { SetupError } from '../infra/setup-error';
 import { startServer } from '../server';
 import { startSubjects } from '../start-subjects';
@@ -20,5 +20,6 @@ export async function serve(): Promise<void> {
     },
   });
   stopOnSignal(server);
+  for (const doubt of doubtsAbout(settings)) server.services.log.warn(doubt);
   server.services.log.info(`Respite is listening at ${server.services.publicUrl}`);
 }

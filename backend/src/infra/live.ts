@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { SOCKET_PATH, type SocketEvent } from '@respite/core/api/socket';
 import type { Role } from '@respite/core/accounts/user';
 import type { Redis } from 'ioredis';
+import { afterEachOutage } from './redis';
 
 const MAX_EVENT_BYTES = 128 * 1024;
 
@@ -25,6 +26,12 @@ export interface Live {
   disconnect: (rooms: string[]) => void;
 }
 
+async function shareThrough(redis: Redis, io: Server): Promise<void> {
+  io.adapter((await import('@socket.io/redis-streams-adapter')).createAdapter(redis));
+  // Events from other instances were lost. A client that loses its connection comes back and catches up.
+  afterEachOutage(redis, () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
+}
+
 export async function createLive(redis: Redis | undefined): Promise<Live> {
   const io = new Server({
     path: SOCKET_PATH,
@@ -32,7 +39,7 @@ export async function createLive(redis: Redis | undefined): Promise<Live> {
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
   });
-  if (redis) io.adapter((await import('@socket.io/redis-streams-adapter')).createAdapter(redis));
+  if (redis) await shareThrough(redis, io);
   // To Socket.IO an empty list of rooms means everybody.
   return {
     io,

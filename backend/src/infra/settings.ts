@@ -6,6 +6,11 @@ import { SetupError } from './setup-error';
 const address = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const origin = (example: string): z.ZodType<string> =>
+  address(/^https?$/, example)
+    .pipe(z.string().regex(/^\w+:\/\/[^/?#]+\/?$/, 'must have no path'))
+    .transform((url) => new URL(url).origin);
+
 const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
@@ -17,15 +22,16 @@ const commaList = (item: RegExp, example: string): z.ZodType<string[]> =>
     .transform((list) => list.split(',').map((entry) => entry.trim()))
     .refine((list) => list.every((entry) => item.test(entry)), `must look like ${example}`);
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
 const secretKey = z.string().min(32, 'must have 32 characters or more');
 
 const schema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(4000),
-  PUBLIC_URL: address(/^https?$/, 'https://respite.example.com')
-    .pipe(z.string().regex(/^\w+:\/\/[^/?#]+\/?$/, 'must have no path'))
-    .transform((url) => new URL(url).origin)
-    .optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: wholeNumber(1, 65535).optional(),
+  PUBLIC_URL: origin('https://respite.example.com').optional(),
   DATA_DIR: z
     .string()
     .default('./respite-data')
@@ -34,17 +40,21 @@ const schema = z.object({
   REDIS_URL: address(/^rediss?$/, 'redis://host:6379').optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host:465').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
-  S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com').optional(),
-  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: origin('https://s3.example.com').optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/, 'must be a bucket name such as respite-files')
+    .optional(),
   S3_ACCESS_KEY: z.string().optional(),
   S3_SECRET_KEY: z.string().optional(),
   TURN_URL: commaList(/^turns?:[^\s/]+$/, 'turn:relay.example.com:3478').optional(),
   TURN_SECRET: z.string().optional(),
   SECRET_KEY: secretKey.optional(),
+  NEW_SECRET_KEY: secretKey.optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
   OPERATOR_EMAIL: email.optional(),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1').optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   IOS_APP_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must look like ABCDE12345.app.respite')
@@ -79,6 +89,19 @@ export function isTrial({ HOST, PUBLIC_URL }: Settings): boolean {
 
 export function publicUrlOf({ HOST, PUBLIC_URL }: Settings, port: number): string {
   return PUBLIC_URL ?? `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`;
+}
+
+/** Settings that are allowed, but are seldom what was meant. */
+export function doubtsAbout(settings: Settings): string[] {
+  const { PUBLIC_URL, REDIS_URL, S3_ENDPOINT } = settings;
+  return [
+    !isTrial(settings) &&
+      !PUBLIC_URL?.startsWith('https:') &&
+      'PUBLIC_URL is not an https address. Mailed links name it, and phones and cameras need https.',
+    REDIS_URL &&
+      !S3_ENDPOINT &&
+      'REDIS_URL is set and S3_ENDPOINT is not, so all instances must share one DATA_DIR.',
+  ].filter((doubt) => typeof doubt === 'string');
 }
 
 export function readSettings(environment: Environment): Settings {

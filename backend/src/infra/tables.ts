@@ -1,7 +1,7 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from './database/columns';
 
-/** One row: the key that encrypts stored data, itself encrypted with `SECRET_KEY`. */
+/** The keys that encrypt stored data, each encrypted with `SECRET_KEY`. The highest id is in use. */
 export const dataKeys = pgTable('data_keys', {
   id: integer().primaryKey(),
   wrapped: bytes().notNull(),

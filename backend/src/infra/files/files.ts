@@ -15,4 +15,6 @@ export interface Files {
   read: (key: string, range?: ByteRange) => Promise<Readable>;
   /** Does nothing when there is no such file. */
   remove: (key: string) => Promise<void>;
+  /** Every key, in no order. */
+  keys: () => AsyncIterable<string>;
 }

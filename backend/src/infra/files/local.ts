@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { statSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, statSync } from 'node:fs';
+import { mkdir, open, opendir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Files } from './files';
+
+const UNFINISHED = '.unfinished';
 
 export function localFiles(root: string): Files {
   return {
     async put(key, source) {
       const path = join(root, key);
-      const unfinished = `${path}.${randomUUID()}.unfinished`;
+      const unfinished = `${path}.${randomUUID()}${UNFINISHED}`;
       await mkdir(dirname(path), { recursive: true });
       try {
         await writeFile(unfinished, source, { flush: true });
@@ -20,5 +22,11 @@ export function localFiles(root: string): Files {
     size: async (key) => statSync(join(root, key), { throwIfNoEntry: false })?.size,
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
     remove: (key) => rm(join(root, key), { force: true }),
+    async *keys() {
+      for (const folder of existsSync(root) ? await readdir(root) : []) {
+        for await (const { name } of await opendir(join(root, folder)))
+          if (!name.endsWith(UNFINISHED)) yield `${folder}/${name}`;
+      }
+    },
   };
 }

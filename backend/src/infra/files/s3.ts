@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Client, S3Error } from 'minio';
 import type { Settings } from '../settings';
 import type { Files } from './files';
@@ -17,7 +20,15 @@ export function s3Files(endpoint: string, settings: Settings): Files {
   });
   return {
     async put(key, source) {
-      await client.putObject(bucket, key, source);
+      if (Buffer.isBuffer(source)) return void (await client.putObject(bucket, key, source));
+      // The client never notices that a stream has failed: it would hang, and leave parts behind.
+      const folder = await mkdtemp(join(tmpdir(), 'respite-upload-'));
+      try {
+        await writeFile(join(folder, 'upload'), source);
+        await client.fPutObject(bucket, key, join(folder, 'upload'));
+      } finally {
+        await rm(folder, { recursive: true });
+      }
     },
     size: (key) =>
       client.statObject(bucket, key).then(
@@ -32,5 +43,8 @@ export function s3Files(endpoint: string, settings: Settings): Files {
         ? client.getPartialObject(bucket, key, range.start, range.end - range.start + 1)
         : client.getObject(bucket, key),
     remove: (key) => client.removeObject(bucket, key),
+    async *keys() {
+      for await (const { name } of client.listObjectsV2(bucket, '', true)) yield name as string;
+    },
   };
 }

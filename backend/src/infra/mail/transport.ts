@@ -7,6 +7,8 @@ import { htmlOf, type Mail, textOf } from './layout';
 
 export interface Transport {
   send: (mail: Mail) => Promise<unknown>;
+  /** Connects and signs in, and sends nothing. */
+  verify?: () => Promise<unknown>;
   close: () => void;
 }
 
@@ -32,6 +34,7 @@ export function openTransport(settings: Settings, publicUrl: string): Transport 
     });
     return {
       send: (mail) => smtp.sendMail(messageOf(mail)),
+      verify: () => smtp.verify(),
       close: () => smtp.close(),
     };
   }
