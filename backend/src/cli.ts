@@ -1,5 +1,5 @@
 import { program } from 'commander';
-import { version } from '../../package.json' with { type: 'json' };
+import manifest from '../../package.json' with { type: 'json' };
 import { safeError } from './infra/log';
 import { SetupError } from './infra/setup-error';
 
@@ -9,7 +9,7 @@ process.env.TZ = 'UTC';
 program
   .name('respite')
   .description('The Respite server. Settings are environment variables.')
-  .version(version);
+  .version(manifest.version);
 program
   .command('serve')
   .description('serve the API, the browser app and the console')

@@ -6,11 +6,11 @@ import { Redis } from 'ioredis';
 import { expect, onTestFinished, test } from 'vitest';
 import { sideOf } from '../chat/test/thread';
 import { serverForSuite } from '../test/suite';
-import { redisForSuite } from '../test/redis';
+import { redisForSuite } from '../operating/test/services';
 import { arrangeCall } from './test/appointment';
 import { takeSeat } from './test/seat';
 
-const REDIS_URL = await redisForSuite();
+const { url: REDIS_URL } = await redisForSuite();
 const first = await serverForSuite({ now: '2027-03-01T08:00Z', settings: { REDIS_URL } });
 const second = await serverForSuite({ now: first.clock.now(), settings: first.settings });
 

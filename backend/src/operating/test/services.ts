@@ -63,7 +63,7 @@ export async function postgresForSuite() {
   return { ...service, url: `postgres://postgres@127.0.0.1:${port}/postgres` };
 }
 
-export async function redisServiceForSuite() {
+export async function redisForSuite() {
   const port = String(await freePort());
   const service = await serviceForSuite(
     () => startProgram('redis-server', ['--bind', '127.0.0.1', '--port', port, '--save', '']),
@@ -111,7 +111,7 @@ export async function storeForSuite() {
 /** It has no mailbox for addresses that begin with `gone@`. */
 export async function smtpForSuite() {
   const port = await freePort();
-  const received: { to?: string; text?: string; id?: string }[] = [];
+  const received: { to?: string; text?: string }[] = [];
   let server: SMTPServer;
   async function start(): Promise<void> {
     server = new SMTPServer({
@@ -122,7 +122,7 @@ export async function smtpForSuite() {
         done(address.startsWith('gone@') ? new Error('No such mailbox') : undefined),
       async onData(stream, _session, done) {
         const mail = await PostalMime.parse(await text(stream));
-        received.push({ to: mail.to?.[0]?.address, text: mail.text, id: mail.messageId });
+        received.push({ to: mail.to?.[0]?.address, text: mail.text });
         done();
       },
     });
