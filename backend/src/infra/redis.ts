@@ -16,6 +16,9 @@ export function connectRedis(url: string, log: Log): Redis {
   // The Socket.IO adapter listens on duplicates. They must wait: it repeats a failed read with no
   // pause, and does not catch a failed subscription.
   redis.duplicate = (() => new Redis(url, { ...retrying, maxRetriesPerRequest: null })) as never;
+  // It also drops the promise of what it publishes, where a rejection would end the process.
+  const publish = redis.publish.bind(redis);
+  redis.publish = (channel, message) => publish(channel, message).catch(() => 0);
 
   let reported = false;
   return redis

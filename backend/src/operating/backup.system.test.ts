@@ -43,6 +43,15 @@ test.each([
   expect(await Readable.from(files.keys()).toArray()).toEqual(['media/large.mp4']);
 });
 
+test('a missing bucket and a wrong key each get one line', async () => {
+  const settings = await newBucket();
+  const open = (changes) => openFiles(readSettings({ ...settings, ...changes }));
+  await expect(open({ S3_BUCKET: 'misspelt' })).rejects.toThrow('There is no bucket misspelt');
+  await expect(open({ S3_SECRET_KEY: 'wrong' })).rejects.toThrow(
+    /^Cannot use S3_BUCKET.*signature/,
+  );
+});
+
 test('a backup of a running server comes back whole in a new database and bucket', async () => {
   const first = await startTestServer({ now, settings: { SECRET_KEY, ...(await newBucket()) } });
   onTestFinished(first.stop);

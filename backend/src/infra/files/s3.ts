@@ -2,12 +2,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client, S3Error } from 'minio';
+import { reasonOf } from '../log';
 import type { Settings } from '../settings';
+import { SetupError } from '../setup-error';
 import type { Files } from './files';
 
 const PART_BYTES = 8 * 1024 * 1024;
 
-export function s3Files(endpoint: string, settings: Settings): Files {
+export async function s3Files(endpoint: string, settings: Settings): Promise<Files> {
   const { hostname, port, protocol } = new URL(endpoint);
   const bucket = settings.S3_BUCKET ?? '';
   const client = new Client({
@@ -17,7 +19,14 @@ export function s3Files(endpoint: string, settings: Settings): Files {
     accessKey: settings.S3_ACCESS_KEY,
     secretKey: settings.S3_SECRET_KEY,
     partSize: PART_BYTES,
+    // A store may answer 500 in passing. SeaweedFS does while it makes room for a new bucket.
+    retryOptions: { maximumRetryCount: 6, maximumDelayMs: 3000 },
   });
+  const exists = await client.bucketExists(bucket).catch((error: unknown) => {
+    throw new SetupError(`Cannot use S3_BUCKET at S3_ENDPOINT: ${reasonOf(error)}`);
+  });
+  if (!exists)
+    throw new SetupError(`There is no bucket ${bucket} at S3_ENDPOINT. Create it first.`);
   return {
     async put(key, source) {
       if (Buffer.isBuffer(source)) return void (await client.putObject(bucket, key, source));

@@ -1,4 +1,5 @@
 import { createClient } from '@respite/core/api/client';
+import { afterAll } from 'vitest';
 import type { Db } from '../../infra/database/db';
 import { visitPostgres } from '../../infra/database/postgres';
 import type { TestAccount } from '../../test/people';
@@ -60,10 +61,14 @@ export async function clusterForSuite<Cast>(populate: (server: TestServer) => Pr
     return { ...service, metrics, url: `http://127.0.0.1:${port}` };
   }
   const [first, second] = await Promise.all([startOne(ports[0]!), startOne(ports[1]!)]);
+  const logs = () => programs.map(({ output }) => output()).join('') + nginx.logs();
+  afterAll(() =>
+    new Set(logs().match(/"level":[56]0.*/g)).forEach((fault) => console.error(fault)),
+  );
   return {
     ...{ cast, first, second, nginx, postgres, redis, smtp },
     onDatabase: <Result>(work: (db: Db) => Promise<Result>) => visitPostgres(postgres.url, work),
     /** Of every instance that has run, and of nginx. */
-    logs: () => programs.map(({ output }) => output()).join('') + nginx.logs(),
+    logs,
   };
 }

@@ -6,7 +6,7 @@ import type { Acknowledgement } from '@respite/core/api/socket';
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents, type Message } from '@respite/core/chat/message';
-import { practiceApi } from '@respite/core/practice/practice-api';
+import { practiceApi } from '@respite/core/practice/api';
 import { rosterApi } from '@respite/core/roster/roster-api';
 import type { Socket } from 'socket.io-client';
 import type { TestAccount } from '../../test/people';

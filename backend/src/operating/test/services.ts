@@ -29,9 +29,9 @@ export async function serviceForSuite(
   let program: Program;
   async function start(): Promise<void> {
     program = launch();
-    await until(() => isReady(program), 180_000).catch(() => {
-      throw new Error(program.output());
-    });
+    const hasEnded = () => program.child.exitCode !== null;
+    const isUp = await until(() => hasEnded() || isReady(program), 180_000).catch(() => false);
+    if (!isUp || hasEnded()) throw new Error(program.output());
   }
   const stop = (signal = lastSignal) => program.stop(signal);
   afterAll(() => stop());
@@ -91,10 +91,20 @@ export async function storeForSuite() {
     AWS_SECRET_ACCESS_KEY: keys.secretKey,
   };
   const port = ports['s3.port'];
-  const client = new Client({ endPoint: '127.0.0.1', port, useSSL: false, ...keys });
+  const client = new Client({
+    endPoint: '127.0.0.1',
+    port,
+    useSSL: false,
+    retryOptions: { disableRetry: true },
+    ...keys,
+  });
   await serviceForSuite(
     () => startProgram('weed', options, { env, cwd: folder }),
-    () => client.listBuckets(),
+    // It answers some seconds before it can store anything.
+    async () => {
+      if (!(await client.bucketExists('probe'))) await client.makeBucket('probe');
+      return client.putObject('probe', 'probe', Buffer.alloc(4096));
+    },
   );
   return async () => {
     const bucket = randomUUID();
