@@ -95,7 +95,7 @@ export async function startServer(
       port: listener.port,
       stop() {
         // Clients see a lost connection, and so reconnect by themselves.
-        live.io.engine.close();
+        live.io.engine.close().on('connection', (late) => late.close());
         return stop();
       },
     };

@@ -32,11 +32,12 @@ export async function startJobs(database: Database, log: Log): Promise<Jobs> {
   const hastenedAt = new Map<string, number>();
 
   /** pg-boss stores what a job throws, so it gets only what is safe to keep. */
-  async function attempt(job: string, run: () => Promise<unknown>): Promise<void> {
+  async function attempt(job: string, run: () => Promise<unknown>, retries = 0): Promise<void> {
     const fault = await run().then(
       () => undefined,
       (err: unknown) => {
-        log.error({ err, job }, 'A job failed');
+        // An error is also a crash report, and one for each job is enough.
+        log[retries === 0 ? 'error' : 'warn']({ err, job, retries }, 'A job failed');
         return safeError(err);
       },
     );
@@ -48,7 +49,7 @@ export async function startJobs(database: Database, log: Log): Promise<Jobs> {
       await boss.createQueue(name, { ...RETRIES, ...KEEPING });
       const options = { pollingIntervalSeconds: 1 };
       const worker: string = await boss.work<Data>(name, options, async (jobs) => {
-        for (const { data } of jobs) await attempt(name, () => run(data));
+        for (const { data, retryCount } of jobs) await attempt(name, () => run(data), retryCount);
         boss.notifyWorker(worker);
       });
       return {

@@ -12,7 +12,8 @@ import { BUILT } from './test/command';
 import { redisForSuite } from './test/services';
 
 const [sentry, redis] = [await sentryForSuite(), await redisForSuite()];
-const server = await serverForSuite({ settings: { REDIS_URL: redis.url } });
+const SECRET_KEY = 'k'.repeat(32);
+const server = await serverForSuite({ settings: { REDIS_URL: redis.url, SECRET_KEY } });
 const member = await server.addAccount('member');
 
 async function instanceWith(settings, nodeOptions = []) {
@@ -41,6 +42,24 @@ test('on SIGTERM a request under way is answered, sockets are told to reconnect,
   const [answer] = await once(signingIn, 'response');
   expect(await json(answer)).toMatchObject({ user: { id: member.id } });
   expect(await exited).toBe(0);
+});
+
+test('a public server sends security headers with pages, answers and refusals', async () => {
+  const { url } = await instanceWith({
+    PUBLIC_URL: 'https://respite.test',
+    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    ...{ TURN_URL: 'turn:127.0.0.1', TURN_SECRET: 'unused' },
+  });
+  for (const path of ['/', '/console', '/invite/ABCD2345', '/api/health', '/api/me']) {
+    expect(Object.fromEntries((await fetch(url + path)).headers), path).toMatchObject({
+      'content-security-policy': expect.stringMatching(
+        /frame-ancestors 'self'.*script-src 'self';/,
+      ),
+      'strict-transport-security': expect.stringContaining('max-age=31536000'),
+      'referrer-policy': 'no-referrer',
+      'x-content-type-options': 'nosniff',
+    });
+  }
 });
 
 test('a crash is logged and reported before the process ends, with nothing personal', async () => {

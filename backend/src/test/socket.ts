@@ -12,6 +12,8 @@ export function connectSocket(serverUrl: string, token: string): Promise<Socket>
   });
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+    // A connection lost before the server's answer raises neither of those.
+    socket.once('disconnect', (reason) => reject(new Error(reason)));
   });
 }
 

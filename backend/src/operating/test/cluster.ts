@@ -62,9 +62,7 @@ export async function clusterForSuite<Cast>(populate: (server: TestServer) => Pr
   }
   const [first, second] = await Promise.all([startOne(ports[0]!), startOne(ports[1]!)]);
   const logs = () => programs.map(({ output }) => output()).join('') + nginx.logs();
-  afterAll(() =>
-    new Set(logs().match(/"level":[56]0.*/g)).forEach((fault) => console.error(fault)),
-  );
+  afterAll(() => new Set(logs().match(/"level":60.*/g)).forEach((fault) => console.error(fault)));
   return {
     ...{ cast, first, second, nginx, postgres, redis, smtp },
     onDatabase: <Result>(work: (db: Db) => Promise<Result>) => visitPostgres(postgres.url, work),

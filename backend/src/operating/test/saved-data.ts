@@ -49,9 +49,11 @@ export async function loadData(saved: SavedData, databaseUrl: string, dataDir: s
       for (const [name, rows] of Object.entries(saved.tables)) {
         const table = sql.identifier(name);
         await tx.execute(sql`delete from ${table}`);
-        await tx.execute(sql`insert into ${table}
+        await tx.execute(sql`insert into ${table} overriding system value
           select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`);
       }
+      await tx.execute(sql`select setval(oid, 1000) from pg_class
+        where relkind = 'S' and relnamespace = 'public'::regnamespace`);
     });
   });
   const files = localFiles(join(dataDir, 'files'));

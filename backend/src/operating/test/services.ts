@@ -20,6 +20,8 @@ export function folderForSuite(): string {
   return folder;
 }
 
+const started: Program[] = [];
+
 /** A started program that a test may stop and start again. */
 export async function serviceForSuite(
   launch: () => Program,
@@ -29,9 +31,13 @@ export async function serviceForSuite(
   let program: Program;
   async function start(): Promise<void> {
     program = launch();
+    started.push(program);
     const hasEnded = () => program.child.exitCode !== null;
     const isUp = await until(() => hasEnded() || isReady(program), 180_000).catch(() => false);
-    if (!isUp || hasEnded()) throw new Error(program.output());
+    if (isUp && !hasEnded()) return;
+    // Vitest runs no afterAll for a file that fails while it loads.
+    for (const { child } of started) child.kill('SIGQUIT');
+    throw new Error(program.output());
   }
   const stop = (signal = lastSignal) => program.stop(signal);
   afterAll(() => stop());
