@@ -103,6 +103,8 @@ services:
     # Root, to read the certificate’s key. nginx has port 443 on this machine.
     user: root
     command:
+      - -c
+      - /etc/coturn/turnserver.conf
       - --realm=${DOMAIN}
       - --static-auth-secret=${TURN_SECRET}
       - --external-ip=${PUBLIC_IP:?}

@@ -37,7 +37,7 @@ async function replaceGuardedKeys(tx: Db, secret: string): Promise<void> {
   await tx.delete(signIns);
 }
 
-export async function rotateKey({ leaked = false }): Promise<void> {
+export async function rotateKey({ leaked }: { leaked?: boolean }): Promise<void> {
   const settings = readSettings(process.env);
   const { SECRET_KEY, NEW_SECRET_KEY } = settings;
   if (SECRET_KEY && !NEW_SECRET_KEY) {
