@@ -23,6 +23,11 @@ export async function download(page: Page, sessionId: string): Promise<void> {
 
 /** Cuts the network, once the app can start without it. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  // A page that was loading while the worker took over is left without it until its next load.
+  const isServed = await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    return navigator.serviceWorker.controller !== null;
+  });
+  if (!isServed) await page.reload();
   await page.context().setOffline(true);
 }

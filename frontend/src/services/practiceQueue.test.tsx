@@ -3,9 +3,10 @@ import type { Session } from '@respite/core/catalog/entities';
 import { practiceApi } from '@respite/core/practice/api';
 import { act, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { StreakCard } from '../components/progress/StreakCard';
 import { keychain } from '../device/keychain';
 import { RefusedCompletions } from '../screens/Profile/RefusedCompletions';
-import { store } from '../store';
+import { persistor, store } from '../store';
 import type { QueuedCompletion } from '../store/player';
 import { stateAdopted } from '../store/reducer';
 import { faultyNetwork } from '../test/network';
@@ -54,6 +55,18 @@ test('finished on Monday offline, restarted, uploaded twice on Wednesday: one, d
   expect(network.statuses('/api/completions')).toEqual([201, 200]);
   expect(await onServer('2024-02-05')).toMatchObject([{ completedAt: MONDAY.toISOString() }]);
   expect(queue()).toEqual([]);
+});
+
+test('a kill just after sending, before the progress is saved, costs no streak', async () => {
+  await finish();
+  await sendPractice();
+  await persistor.flush();
+  await kill();
+  queryClient.setQueryData(['progress'], { runs: [], totalMinutes: 0, history: [] });
+
+  await renderPart(<StreakCard />);
+  expect(queue()).toEqual([]);
+  expect(screen.getByLabelText(/^Current streak: 1 day/)).toBeOnTheScreen();
 });
 
 test('one from a clock that runs ahead waits, with nothing said', async () => {

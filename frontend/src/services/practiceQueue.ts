@@ -12,7 +12,7 @@ import { persistor, store } from '../store';
 import {
   completionQueued,
   completionRefused,
-  completionsRemoved,
+  completionsSent,
   playthroughSaved,
   playthroughSent,
   type QueuedCompletion,
@@ -105,9 +105,9 @@ async function sendCompletions(isStillTheirs: () => boolean): Promise<void> {
     }
   }
   if (sent.length === 0) return;
-  // They leave the queue only when the saved progress has them, so the streak never flickers.
+  // They leave the queue only when the progress shown has them, so the streak never flickers.
   await refreshProgress();
-  store.dispatch(completionsRemoved(sent));
+  store.dispatch(completionsSent(sent));
 }
 
 async function sendPositions(isStillTheirs: () => boolean): Promise<void> {

@@ -11,7 +11,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useToday } from '../hooks/useToday';
 import { useAppSelector } from '../store';
-import type { QueuedCompletion } from '../store/player';
+import { type QueuedCompletion, selectOwnCompletions } from '../store/player';
 import { api } from './api';
 import { keptOffline, queryClient } from './queryClient';
 
@@ -54,16 +54,16 @@ export async function refreshProgress(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: ['completions'] });
 }
 
-function withQueued(record: PracticeRecord, queue: QueuedCompletion[]): PracticeRecord {
+function withOwn(record: PracticeRecord, own: QueuedCompletion[]): PracticeRecord {
   const history = new Map(record.history.map((played) => [played.sessionId, played]));
   let { totalMinutes } = record;
-  for (const { sessionId, completedAt: at, minutes } of queue) {
-    // The server already counts one whose reply was lost.
+  for (const { sessionId, completedAt: at, minutes } of own) {
+    // The server's answer may count it already.
     if (at <= (history.get(sessionId)?.lastCompletedAt ?? '')) continue;
     totalMinutes += minutes;
     history.set(sessionId, { sessionId, lastCompletedAt: at, lastPlayedAt: at, positionSec: 0 });
   }
-  const dates = queue.map(({ localDate }) => localDate);
+  const dates = own.map(({ localDate }) => localDate);
   return { runs: addDates(record.runs, dates), totalMinutes, history: [...history.values()] };
 }
 
@@ -72,12 +72,13 @@ function showing<Data>(query: UseQueryResult, data: Data | undefined): Merged<Da
   return { data, error, isPending, isError, isPaused, isFetching, refetch };
 }
 
-/** What the server last said, and what this device has yet to tell it. */
+/** What the server last said, and what this device knows beyond that. */
 function useRecord(): Merged<PracticeRecord> {
   const query = useQuery(recordQuery);
-  const queue = useAppSelector((state) => state.player.queue);
-  const saved = query.data ?? (queue.length > 0 ? NO_PRACTICE : undefined);
-  const merged = useMemo(() => saved && withQueued(saved, queue), [saved, queue]);
+  const own = useAppSelector(selectOwnCompletions);
+  const isAllWeHave = own.length > 0 && (query.isPaused || query.isError);
+  const saved = query.data ?? (isAllWeHave ? NO_PRACTICE : undefined);
+  const merged = useMemo(() => saved && withOwn(saved, own), [saved, own]);
   return showing(query, merged);
 }
 
@@ -109,12 +110,12 @@ export function useDayCompletions(date: string): Merged<DayCompletion[]> {
     queryKey: ['completions', date],
     queryFn: async () => (await api.call(practiceApi.completionsOn, { params: { date } })).items,
   });
-  const queued = useAppSelector((state) => state.player.queue).filter(
+  const own = useAppSelector(selectOwnCompletions).filter(
     (item) =>
       item.localDate === date &&
       !query.data?.some((known) => known.completedAt === item.completedAt),
   );
-  return showing(query, queued.length > 0 ? [...(query.data ?? []), ...queued] : query.data);
+  return showing(query, own.length > 0 ? [...(query.data ?? []), ...own] : query.data);
 }
 
 export function useCompletedSessionIds(): ReadonlySet<string> {

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session } from '@respite/core/catalog/entities';
 import type { NewCompletion, Playthrough } from '@respite/core/practice/api';
 
@@ -22,12 +22,22 @@ export interface Download {
 
 interface PlayerState {
   queue: QueuedCompletion[];
+  /** The last few that were sent. The saved progress is written later, and may still lack them. */
+  sent: QueuedCompletion[];
   playthroughs: Record<string, Playthrough & { sent: boolean }>;
   downloads: Record<string, Download>;
   captionsOn: boolean;
 }
 
-const initialState: PlayerState = { queue: [], playthroughs: {}, downloads: {}, captionsOn: true };
+const initialState: PlayerState = {
+  queue: [],
+  sent: [],
+  playthroughs: {},
+  downloads: {},
+  captionsOn: true,
+};
+
+const SENT_KEPT = 20;
 
 const isSame = (one: NewCompletion, other: NewCompletion): boolean =>
   one.sessionId === other.sessionId && one.completedAt === other.completedAt;
@@ -50,10 +60,15 @@ export const playerSlice = createSlice({
       };
     },
     /** One whose minutes rose while it travelled stays. */
-    completionsRemoved(state, { payload }: PayloadAction<QueuedCompletion[]>) {
+    completionsSent(state, { payload }: PayloadAction<QueuedCompletion[]>) {
       state.queue = state.queue.filter(
         (item) => !payload.some((sent) => isSame(sent, item) && sent.minutes === item.minutes),
       );
+      const earlier = state.sent.filter((item) => !payload.some((sent) => isSame(sent, item)));
+      state.sent = [...earlier, ...payload].slice(-SENT_KEPT);
+    },
+    completionRemoved(state, { payload }: PayloadAction<QueuedCompletion>) {
+      state.queue = state.queue.filter((item) => !isSame(item, payload));
     },
     completionRefused(state, { payload }: PayloadAction<QueuedCompletion>) {
       const queued = state.queue.find((item) => isSame(item, payload));
@@ -79,9 +94,19 @@ export const playerSlice = createSlice({
   },
 });
 
+/** All that this device knows of, sent or not, oldest first. */
+export const selectOwnCompletions = createSelector(
+  [
+    ({ player }: { player: PlayerState }) => player.sent,
+    ({ player }: { player: PlayerState }) => player.queue,
+  ],
+  (sent, queue) => [...sent.filter((item) => !queue.some((next) => isSame(next, item))), ...queue],
+);
+
 export const {
   completionQueued,
-  completionsRemoved,
+  completionsSent,
+  completionRemoved,
   completionRefused,
   playthroughSaved,
   playthroughSent,

@@ -24,8 +24,6 @@ export function usePracticeSync(): void {
 
   useEffect(() => {
     if (!online || !waiting) return;
-    // It may have come from another tab, and sending is what brings this one's progress up to date.
-    void sendPractice();
     const timer = setInterval(sendPractice, RESEND_EVERY_MS);
     return () => clearInterval(timer);
   }, [online, waiting]);

@@ -9,7 +9,7 @@ import { Row } from '../../components/Stack';
 import { toast } from '../../components/toast';
 import { sendPractice } from '../../services/practiceQueue';
 import { store, useAppSelector } from '../../store';
-import { completionsRemoved, type QueuedCompletion } from '../../store/player';
+import { completionRemoved, type QueuedCompletion } from '../../store/player';
 
 function Refused({ item, reason }: { item: QueuedCompletion; reason: string }): ReactNode {
   const { t } = useTranslation(['progress', 'common']);
@@ -26,7 +26,7 @@ function Refused({ item, reason }: { item: QueuedCompletion; reason: string }): 
       confirmLabel: t('refused.removeConfirm'),
       destructive: true,
     });
-    if (agreed) store.dispatch(completionsRemoved([item]));
+    if (agreed) store.dispatch(completionRemoved(item));
   }
 
   const day = format(parseISO(item.localDate), 'd MMMM');
