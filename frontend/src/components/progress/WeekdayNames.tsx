@@ -17,7 +17,7 @@ export function WeekdayNames(): ReactNode {
           maxFontSizeMultiplier={1.2}
           style={{ flex: 1 }}
         >
-          {format(parseISO(date), 'EEE')}
+          {format(parseISO(date), 'EEEEE')}
         </Text>
       ))}
     </Row>
