@@ -38,6 +38,10 @@ body {
 #root {
   display: flex;
 }
+/* Lets a toast rise above a sheet, which the browser build draws outside the root. */
+#root > div {
+  z-index: auto;
+}
 /* Drawn, not written, so that a glyph is never copied or read out as text. */
 [data-glyph]::before {
   content: attr(data-glyph);

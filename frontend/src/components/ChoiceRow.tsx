@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { haptics } from '../device/haptics';
-import { makeStyles, radius, space } from '../theme';
+import { alpha, makeStyles, radius, space } from '../theme';
 import type { ChipProps } from './Chip';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -53,7 +53,7 @@ const useStyles = makeStyles(({ colors, tints }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.card,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: alpha(colors.outline, 0.25),
   },
   selected: { borderColor: colors.brand, backgroundColor: tints.brand },
   label: { flex: 1 },

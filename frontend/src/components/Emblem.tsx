@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform, type TextStyle } from 'react-native';
 import { space, type Tone } from '../theme';
 import { IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -10,6 +11,12 @@ export interface EmblemProps {
   icon?: IconName;
   tone?: Tone;
 }
+
+const lines: TextStyle = {
+  alignSelf: 'stretch',
+  // A browser would leave one word alone on the last line.
+  ...Platform.select<object>({ web: { textWrapStyle: 'balance' } }),
+};
 
 /** A centred title between a tinted disc and a line of explanation. */
 export function Emblem({
@@ -28,12 +35,12 @@ export function Emblem({
         center
         // One step gives way to the next in place, with nothing else to tell a screen reader.
         aria-live={heading === 1 ? 'polite' : undefined}
-        style={[{ alignSelf: 'stretch' }, icon && { marginTop: space.sm }]}
+        style={[lines, icon && { marginTop: space.sm }]}
       >
         {title}
       </Text>
       {message ? (
-        <Text color="secondary" center style={{ alignSelf: 'stretch' }}>
+        <Text color="secondary" center style={lines}>
           {message}
         </Text>
       ) : null}

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     maxWidth: layout.formWidth,
     alignSelf: 'center',
     paddingVertical: space.xxxl,
-    paddingHorizontal: space.xxl,
+    paddingHorizontal: space.lg,
   },
   action: { alignSelf: 'center', paddingHorizontal: space.xxl },
 });

@@ -3,9 +3,10 @@ import { createContext, useContext, useState, type PropsWithChildren, type React
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../device/Gradient';
 import { useDesk } from '../hooks/useDesk';
 import { useOnline } from '../hooks/useOnline';
-import { layout, makeStyles, space } from '../theme';
+import { alpha, layout, makeStyles, space, useTheme } from '../theme';
 import { Header, type HeaderProps } from './Header';
 import { Notice } from './Notice';
 import { Scroller } from './Scroller';
@@ -36,6 +37,7 @@ export function Screen({
 }: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { page } = useTheme().colors;
   const online = useOnline();
   const desk = useDesk();
   const insets = useSafeAreaInsets();
@@ -85,7 +87,12 @@ export function Screen({
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
-          {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.column, styles.footer]}>
+              {scroll && <Gradient vertical colors={[alpha(page, 0), page]} style={styles.fade} />}
+              {footer}
+            </View>
+          ) : null}
         </KeyboardAvoidingView>
       </OfflineSaid>
     </View>
@@ -102,6 +109,14 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.lg,
     paddingTop: space.xs,
     paddingBottom: space.xxl,
+  },
+  fade: {
+    position: 'absolute',
+    top: -space.lg,
+    height: space.lg,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
   },
   offline: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTheme } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -13,11 +14,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of everything that can be pressed: a button unless told otherwise, and it gives. */
 export function Touchable({ style, role = 'button', ...pressable }: TouchableProps): ReactNode {
+  const focusRing = { outlineColor: useTheme().colors.brand };
   return (
     <Pressable
       role={role}
       {...pressable}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [focusRing, style, pressed && styles.pressed]}
     />
   );
 }

@@ -22,6 +22,8 @@ export function MomentPicker({ mode, label, value, onChange }: MomentPickerProps
         padding: `0 ${space.md}px`,
         border: `1px solid ${colors.border}`,
         borderRadius: radius.field,
+        outlineColor: colors.brand,
+        outlineOffset: 0,
         background: colors.inset,
         color: colors.text,
         colorScheme: dark ? 'dark' : 'light',

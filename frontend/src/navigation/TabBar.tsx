@@ -41,7 +41,14 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const shared = {
     tabBarActiveTintColor: colors.brand,
     tabBarInactiveTintColor: colors.secondary,
-    tabBarBadgeStyle: { ...typography.micro, backgroundColor: colors.brand, color: colors.onBrand },
+    tabBarBadgeStyle: {
+      ...typography.micro,
+      backgroundColor: colors.brand,
+      color: colors.onBrand,
+      top: -5,
+      end: -8,
+      boxShadow: `0 0 0 2px ${colors.card}`,
+    },
   };
   return useDesk()
     ? {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 /** Waits for a control, as a person would, and presses it. */
 export async function press(
@@ -13,5 +13,5 @@ export async function fill(label: string, text: string): Promise<void> {
 }
 
 export async function sees(text: string | RegExp): Promise<void> {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 }
