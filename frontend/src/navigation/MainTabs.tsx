@@ -52,7 +52,11 @@ export function MainTabs(): ReactNode {
           name={`${tab}Tab`}
           options={{
             title: t(`tabs.${tab}`),
-            tabBarBadge: (tab === 'Support' || tab === 'Inbox') && unread > 0 ? unread : undefined,
+            ...((tab === 'Support' || tab === 'Inbox') &&
+              unread > 0 && {
+                tabBarBadge: unread,
+                tabBarAccessibilityLabel: t('unread', { tab: t(`tabs.${tab}`), unread }),
+              }),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={ICONS[tab][focused ? 0 : 1]}

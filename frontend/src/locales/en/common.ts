@@ -20,6 +20,7 @@ export const common = {
   crashTitle: 'Something went wrong',
   crashMessage: 'Your progress is safe. Try again to carry on.',
   sections: 'Sections',
+  unread: '{{tab}}, {{unread}} unread',
   tabs: {
     Home: 'Home',
     Explore: 'Explore',
