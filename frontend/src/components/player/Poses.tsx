@@ -2,10 +2,10 @@ import type { Session } from '@respite/core/catalog/entities';
 import { poseAt } from '@respite/core/practice/poses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Picture } from '../../device/Picture';
 import { usePosition } from '../../services/playback/nowPlaying';
-import { makeStyles, radius, space, themes } from '../../theme';
+import { makeStyles, radius, space } from '../../theme';
 import { Card } from '../Card';
+import { Cover } from '../catalog/Cover';
 import { ProgressRing } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -57,7 +57,7 @@ export function NextPose({ session, over }: Props): ReactNode {
   return (
     <Card style={[styles.next, over && styles.corner]}>
       {next.pictureUrl ? (
-        <Picture uri={next.pictureUrl} fit="contain" style={styles.picture} />
+        <Cover item={{ ...session, coverUrl: next.pictureUrl }} style={styles.picture} />
       ) : null}
       <Column gap="none" grow>
         <Text variant="micro" color="secondary">
@@ -80,12 +80,6 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   next: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
-  // The figure is drawn for a light ground.
-  picture: {
-    width: 68,
-    height: 52,
-    borderRadius: radius.field,
-    backgroundColor: themes.light.tints.brand,
-  },
+  picture: { width: 68, height: 52 },
   figures: { fontVariant: ['tabular-nums'] },
 }));

@@ -16,8 +16,8 @@ export default function Home(): ReactNode {
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <GreetingCard />
       <NextAppointmentCard />
-      <CatalogView>{() => <TodayCard />}</CatalogView>
       <SuggestedClassCard />
+      <CatalogView>{() => <TodayCard />}</CatalogView>
       <MoodRow />
       <ContinueSection />
       <YogaShelf />

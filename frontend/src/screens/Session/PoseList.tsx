@@ -2,13 +2,12 @@ import type { Session } from '@respite/core/catalog/entities';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Cover } from '../../components/catalog/Cover';
 import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Picture } from '../../device/Picture';
-import { makeStyles, radius, space, themes } from '../../theme';
+import { makeStyles, space } from '../../theme';
 
 function holdOf(t: TFunction<'catalog'>, holdSec: number): string {
   const whole = Math.round(holdSec);
@@ -35,9 +34,7 @@ export function PoseList({ session }: { session: Session }): ReactNode {
             style={[styles.pose, at > 0 && styles.ruled]}
           >
             {pictureUrl ? (
-              <View style={styles.frame}>
-                <Picture uri={pictureUrl} fit="contain" style={StyleSheet.absoluteFill} />
-              </View>
+              <Cover item={{ ...session, coverUrl: pictureUrl }} style={styles.frame} />
             ) : null}
             <Column gap="xs" grow>
               <Row gap="sm" align="baseline">
@@ -65,13 +62,6 @@ const useStyles = makeStyles(({ colors }) => ({
   card: { gap: 0, paddingVertical: space.xs, paddingHorizontal: space.md },
   pose: { paddingVertical: 10 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
-  frame: {
-    width: 84,
-    height: 63,
-    overflow: 'hidden',
-    borderRadius: radius.field,
-    // The figure is drawn for a light ground.
-    backgroundColor: themes.light.tints.brand,
-  },
+  frame: { width: 84, height: 63 },
   title: { flex: 1 },
 }));
