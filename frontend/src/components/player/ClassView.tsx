@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeepAwake } from '../../device/keepAwake';
 import type { NowPlaying } from '../../services/playback/nowPlaying';
 import { Column } from '../Stack';
@@ -11,6 +12,9 @@ import { TopBar } from './TopBar';
 import { useStage } from './useStage';
 import { WideClassView } from './WideClassView';
 
+/** On a shorter phone, the next pose's card would slip under the controls. */
+const ROOMY_HEIGHT = 770;
+
 function KeepAwake(): ReactNode {
   useKeepAwake();
   return null;
@@ -19,6 +23,8 @@ function KeepAwake(): ReactNode {
 function UprightClassView({ now }: { now: NowPlaying }): ReactNode {
   const { session } = now;
   const { height } = useStage().frame;
+  const { top, bottom } = useSafeAreaInsets();
+  const roomy = useWindowDimensions().height - top - bottom >= ROOMY_HEIGHT;
   return (
     <Page
       top={
@@ -29,11 +35,11 @@ function UprightClassView({ now }: { now: NowPlaying }): ReactNode {
       }
       footer={<Controls now={now} />}
     >
-      <CurrentPose session={session} />
+      <CurrentPose session={session} withNext={!roomy} />
       <Column grow justify="center" style={{ flexBasis: 'auto' }}>
         <Captions session={session} />
       </Column>
-      <NextPose session={session} />
+      {roomy && <NextPose session={session} />}
     </Page>
   );
 }

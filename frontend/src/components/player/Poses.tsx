@@ -6,6 +6,7 @@ import { usePosition } from '../../services/playback/nowPlaying';
 import { makeStyles, radius, space } from '../../theme';
 import { Card } from '../Card';
 import { Cover } from '../catalog/Cover';
+import { dotted } from '../catalog/wording';
 import { ProgressRing } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -17,12 +18,19 @@ interface Props {
   over?: boolean;
 }
 
-export function CurrentPose({ session, over, brief }: Props & { brief?: boolean }): ReactNode {
+interface CurrentProps extends Props {
+  /** Leaves out the easier option. */
+  brief?: boolean;
+  /** Names the next pose too, where its own card has no room. */
+  withNext?: boolean;
+}
+
+export function CurrentPose({ session, over, brief, withNext }: CurrentProps): ReactNode {
   const { t } = useTranslation('player', { keyPrefix: 'pose' });
   const styles = useStyles();
   const pose = poseAt(session, usePosition());
   if (!pose) return null;
-  const { number, current, leftSec, lengthSec } = pose;
+  const { number, current, next, leftSec, lengthSec } = pose;
   return (
     <Column gap="sm" style={over && styles.corner}>
       <Row gap={over ? 'sm' : 'lg'}>
@@ -38,6 +46,11 @@ export function CurrentPose({ session, over, brief }: Props & { brief?: boolean 
           <Text variant={over ? 'h4' : 'h2'} heading={2} numberOfLines={3}>
             {current.title}
           </Text>
+          {withNext && next && (
+            <Text variant="caption" color="secondary" numberOfLines={1}>
+              {dotted(t('upNext'), next.title)}
+            </Text>
+          )}
         </Column>
       </Row>
       {current.easier && !brief ? (
