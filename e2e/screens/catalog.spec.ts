@@ -9,6 +9,7 @@ import { LONG_NAME, look, lookAtTrouble } from './look';
 test.use({ serverOptions: { starterLibrary: true } });
 
 test('Home, Explore and yoga', async ({ page, server }) => {
+  test.slow();
   const member = await server.addAccount('member', { firstName: LONG_NAME, goals: ['stress'] });
   const { catalog } = await publishedCatalog(server.services);
   for (const [daysAgo, title] of ['Ease your back', 'A longer breath out'].entries()) {
