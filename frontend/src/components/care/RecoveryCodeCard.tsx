@@ -21,7 +21,7 @@ export function RecoveryCodeCard(): ReactNode {
   return (
     <Card tone="brand">
       <Point icon="key-outline" title={t('cardTitle')} text={t('message')} />
-      <Text variant="h3" center selectable style={styles.code}>
+      <Text variant="h4" center selectable style={styles.code}>
         {code}
       </Text>
       <Row wrap gap="none" justify="space-between">
@@ -44,8 +44,8 @@ export function RecoveryCodeCard(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   code: {
-    padding: space.md,
-    letterSpacing: 1.5,
+    paddingVertical: space.md,
+    letterSpacing: 0.5,
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },

@@ -31,21 +31,21 @@ export default function Support(): ReactNode {
           detail={t('support.bookDetail')}
           onPress={() => navigate('Psychologists')}
         />
+        <MenuGroup>
+          <MenuRow
+            icon="lifebuoy"
+            tone="warning"
+            title={t('support.emergency')}
+            detail={t('support.emergencyDetail')}
+            onPress={() => navigate('Emergency')}
+          />
+          <MenuRow
+            icon="history"
+            title={t('past.title')}
+            onPress={() => navigate('PastAppointments')}
+          />
+        </MenuGroup>
       </CareGate>
-      <MenuGroup>
-        <MenuRow
-          icon="lifebuoy"
-          tone="warning"
-          title={t('support.emergency')}
-          detail={t('support.emergencyDetail')}
-          onPress={() => navigate('Emergency')}
-        />
-        <MenuRow
-          icon="history"
-          title={t('past.title')}
-          onPress={() => navigate('PastAppointments')}
-        />
-      </MenuGroup>
     </Screen>
   );
 }
