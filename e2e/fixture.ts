@@ -29,7 +29,10 @@ export async function signIn(
 }
 
 export async function expectAccessible(page: Page): Promise<void> {
-  const scan = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
+  const scan = new AxeBuilder({ page })
+    // No page has frames, for whose sake axe would open a second page on every scan.
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
   // Text that is still fading in fails on contrast, so this waits for the page to settle.
   await expect
     .poll(async () =>

@@ -37,6 +37,19 @@ async function withLargeText(page: Page, during: () => Promise<void>): Promise<v
   await restore.evaluate((undo) => undo());
 }
 
+/** Text outside a `<Text>`, which a browser draws and a phone refuses. */
+function bareTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        '[class*="css-"]:not([class*="mantine"], [dir], [dir=auto] *, textarea)',
+      ),
+    ]
+      .flatMap(({ childNodes }) => [...childNodes])
+      .flatMap((node) => (node instanceof Text && node.data ? [node.data] : [])),
+  );
+}
+
 /**
  * Holds what the page shows now to WCAG 2.2 AA. `npm run screenshots` draws it instead, in both
  * themes at three widths, and with large text.
@@ -53,7 +66,7 @@ export async function look(page: Page, name: string): Promise<void> {
     }
   }
   await page.emulateMedia({ colorScheme: 'light' });
-  if (!drawing) return;
+  if (!drawing) return expect(await bareTexts(page), `bare text on ${name}`).toEqual([]);
   await page.setViewportSize({ width: 390, height: 844 });
   await withLargeText(page, () => photograph(page, `${name}-large-390`));
   await page.setViewportSize(size);

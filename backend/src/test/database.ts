@@ -18,7 +18,7 @@ export interface TestDatabase {
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 /** Setting up PGlite takes seconds, so tests copy one that is made once for each set of migrations. */
-export async function embeddedTemplate(): Promise<string> {
+async function embeddedTemplate(): Promise<string> {
   const version = createHash('sha256');
   for (const name of readdirSync(paths.migrations).filter((file) => file.endsWith('.sql'))) {
     version.update(readFileSync(join(paths.migrations, name)));

@@ -17,7 +17,7 @@ export const fullDay = (moment: Moment): string => format(moment, t('formats.ful
 export const shortDay = (moment: Moment): string => format(moment, t('formats.shortDay'));
 
 /** "Today", "Tomorrow" or "Tue 2 Feb". */
-export function nearDay(moment: Moment, now: number): string {
+function nearDay(moment: Moment, now: number): string {
   const days = differenceInCalendarDays(moment, now);
   if (days === 0) return t('today');
   return days === 1 ? t('tomorrow') : shortDay(moment);
