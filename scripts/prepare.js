@@ -11,6 +11,6 @@ if (command === 'pack' || realpathSync(INIT_CWD) !== process.cwd()) {
   const env = Object.fromEntries(
     Object.entries(inherited).filter(([name]) => !outerOptions.test(name)),
   );
-  // Scripts read the tarball's name from the standard output of `npm pack`.
+  // Scripts read the tarball's name from the standard output of `npm pack --silent`.
   execSync('node scripts/install.js && npm run build', { env, stdio: ['ignore', 2, 2] });
 }

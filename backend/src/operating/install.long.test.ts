@@ -90,5 +90,6 @@ test('installed from a tarball, the command runs the main job', async () => {
   expect(existsSync(join(clone, 'backend/dist')), 'npm ci leaves the build to its caller').toBe(
     false,
   );
-  await expectInstallOf(join(clone, await run(clone, 'npm', 'pack')), 'from-tarball');
+  const tarball = await run(clone, 'npm', 'pack', '--silent');
+  await expectInstallOf(join(clone, tarball), 'from-tarball');
 });
