@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import type { Steps } from '../../components/account/StepDots';
 import { updateUser, type UserChanges } from '../../services/account';
 import { messageOf } from '../../services/errors';
-import { store, useAppSelector } from '../../store';
+import { syncState, useAppSelector } from '../../store';
 import { onboardingMoved } from '../../store/account';
 
 const STEPS = ['goals', 'reminder', 'health'] as const;
@@ -19,7 +19,7 @@ interface Onboarding {
   failure: string | undefined;
 }
 
-const moveTo = (step: number) => void store.dispatch(onboardingMoved(step));
+const moveTo = (step: number): Promise<void> => syncState(onboardingMoved(step));
 
 /** Each answer is saved as it is given, and the step with it, so that a kill loses nothing. */
 export function useOnboarding(): Onboarding {
@@ -35,7 +35,7 @@ export function useOnboarding(): Onboarding {
   useEffect(() => {
     if (Platform.OS !== 'android' || current === 0) return;
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      moveTo(current - 1);
+      void moveTo(current - 1);
       return true;
     });
     return () => backButton.remove();
@@ -44,7 +44,7 @@ export function useOnboarding(): Onboarding {
   return {
     step: STEPS[current] ?? 'goals',
     steps: { current, count: STEPS.length },
-    back: current > 0 ? () => moveTo(current - 1) : undefined,
+    back: current > 0 ? () => void moveTo(current - 1) : undefined,
     answer: (gather) => isPending || mutate(gather),
     busy: isPending,
     failure: error ? messageOf(error) : undefined,
