@@ -28,6 +28,7 @@ async function sealed({ server, spare, call }: World) {
 export const accountScenarios = [
   scenario(serviceApi.health, () => ({})),
   scenario(serviceApi.openapi, () => ({})),
+  scenario(serviceApi.crashReports, () => ({})),
   scenario(authApi.checkInvitation, async (world) => ({ body: await world.shared(invited) })),
   scenario(authApi.register, async (world) => ({
     body: { ...(await invited(world)), password, firstName: 'Ana' },
