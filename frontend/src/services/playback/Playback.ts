@@ -4,7 +4,7 @@ import { Position } from './Position';
 import { SleepTimer } from './SleepTimer';
 import { forgetStream, recordingOf, sourceOf, startOf, streamOf } from './sources';
 import { failedWith, isRunning, type Observer, openingState, type PlaybackState } from './state';
-import { Tracker } from './Tracker';
+import { type Start, Tracker } from './Tracker';
 
 const MAX_RELOADS = 2;
 
@@ -33,10 +33,11 @@ export class Playback {
   readonly listener: VideoListener = {
     onPosition: (positionSec) => this.report(positionSec),
     onSpeed: (speed) => {
-      this.tracker?.setSpeed((this.speed = speed));
+      this.speed = speed;
       // The lock screen can start the player too.
       if (speed > 0) this.goOn();
-      else void this.catchUp();
+      this.tracker?.setSpeed(speed);
+      if (speed === 0) void this.catchUp();
       this.settle();
     },
     onBuffering: (buffering) => {
@@ -62,7 +63,7 @@ export class Playback {
       const asked = this.state.session;
       const [{ uri, session }, start] = await Promise.all([sourceOf(asked), startOf(asked)]);
       if (this.closed) return;
-      this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
+      this.track(session, start);
       this.position.move(start.positionSec);
       this.update({ session, first: recordingOf(session, uri, start.positionSec) });
     } catch (error) {
@@ -121,11 +122,19 @@ export class Playback {
     this.sleepTimer.set(null);
   }
 
+  private track(session: Session, start: Start): void {
+    this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
+  }
+
   private goOn(): void {
     this.wanted = true;
-    if (!this.atEnd) return;
+    if (this.tracker?.isOver) {
+      this.tracker.save();
+      this.track(this.state.session, { positionSec: this.position.sec, played: [] });
+      this.update({ completed: false });
+    } else if (!this.atEnd) return;
+    if (this.atEnd) this.update({ status: 'paused' });
     this.atEnd = false;
-    this.update({ status: 'paused' });
     this.seek(this.tracker?.firstGapSec ?? 0);
   }
 

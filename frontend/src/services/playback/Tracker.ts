@@ -19,6 +19,9 @@ import { completionOf, queueCompletion, savePlaythrough, sendPractice } from '..
 
 const SAVE_EVERY_MS = 5000;
 const SEND_EVERY_MS = 30_000;
+const SITTING_OVER_MS = 30 * 60_000;
+
+export type Start = Pick<Playthrough, 'positionSec' | 'played'>;
 
 /** Turns one playthrough's reports into a saved position and, once, a completion. */
 export class Tracker {
@@ -28,16 +31,13 @@ export class Tracker {
   private completion: QueuedCompletion | undefined;
   private movingSince = Date.now();
   private startedAt = Date.now();
+  private overAt = Infinity;
   private savedAt = Date.now();
   private sentAt = Date.now();
   private moved = false;
   private stored = Promise.resolve();
 
-  constructor(
-    session: Session,
-    start: Pick<Playthrough, 'positionSec' | 'played'>,
-    onCompleted: () => void,
-  ) {
+  constructor(session: Session, start: Start, onCompleted: () => void) {
     this.session = session;
     this.onCompleted = onCompleted;
     this.head = playheadAt(start.positionSec, start.played);
@@ -53,12 +53,18 @@ export class Tracker {
     return first && first.from < 1 ? first.to : 0;
   }
 
+  /** Completed, and then played out or left alone. Whatever is played next is a new playthrough. */
+  get isOver(): boolean {
+    return Boolean(this.completion) && Date.now() >= this.overAt;
+  }
+
   wasRunningAt(time: number): boolean {
     return this.startedAt <= time;
   }
 
   setSpeed(speed: number): void {
     if (speed > 0 && this.head.speed === 0) this.startedAt = this.movingSince = Date.now();
+    this.overAt = speed > 0 ? Infinity : Math.min(this.overAt, Date.now() + SITTING_OVER_MS);
     this.head = withSpeed(this.head, speed, Date.now());
   }
 
@@ -103,6 +109,7 @@ export class Tracker {
   /** Leaves an unfinished playthrough at what was skipped. Settles once any completion is on disk. */
   end(): Promise<void> {
     this.setSpeed(0);
+    this.overAt = Date.now();
     this.seek(this.firstGapSec);
     this.save();
     return this.stored;
