@@ -2,8 +2,6 @@ import { type Ref, useEffect, useImperativeHandle, useState } from 'react';
 import { Platform } from 'react-native';
 import type { ReactVideoProps, ReactVideoSource } from 'react-native-video';
 
-export const ViewType = { TEXTURE: 0 };
-
 /** The native player, as the library's Swift and Java drive it. Tests move it with `run`. */
 export class FakePlayer {
   static mounted: FakePlayer | undefined;
@@ -22,7 +20,10 @@ export class FakePlayer {
   readonly commands = {
     pause: () => this.setPlaying(!(this.paused = true)),
     resume: () => this.setPlaying(!(this.paused = false)),
-    setVolume: (volume: number) => void (this.volume = volume),
+    setVolume: (volume: number) => {
+      this.volume = volume;
+      this.applyFlag();
+    },
     getCurrentPosition: async () => this.positionSec,
     seek: (seekTime: number) => {
       const [left, wasPlaying] = [this.positionSec, this.playing];
@@ -63,8 +64,8 @@ export class FakePlayer {
     this.setPlaying(false);
   }
 
-  /** iOS applies the library's flag again. */
-  enterForeground(): void {
+  /** iOS does this on return to the app, and with each change of volume. */
+  applyFlag(): void {
     if (Platform.OS === 'ios') this.setPlaying(!this.paused);
   }
 

@@ -70,7 +70,7 @@ it('every Android resource that is named exists', () => {
 
 it('every script that the Podfile and the bundling phase load exists', () => {
   const { resolve } = createRequire(inApp('ios/Podfile'));
-  const required = found(read('ios/Podfile'), /require_from_node\('(.+?)'\)/g);
+  const required = found(read('ios/Podfile'), /require node_file\('(.+?)'\)/g);
   assertAllExist(
     'ios',
     required.map((script) => resolve(script)),
@@ -120,4 +120,11 @@ it('every font is copied into the iOS app and registered', () => {
     readPlist('Info.plist').UIAppFonts.sort(),
     [...fonts, 'MaterialDesignIcons.ttf'].sort(),
   );
+});
+
+it('each edit that the Podfile makes to a library has exactly one place', () => {
+  for (const { file, from, to } of JSON.parse(read('ios/library-edits.json'))) {
+    const source = read(createRequire(inApp('ios/Podfile')).resolve(file)).replace(to, from);
+    assert.equal(source.split(from).length, 2, file);
+  }
 });

@@ -26,6 +26,8 @@ function fetchTo(fromUrl: string, toFile: string, transfer: Transfer): Promise<v
       fromUrl,
       toFile,
       cacheable: false,
+      // Otherwise iOS drops the transfer when the phone locks.
+      background: true,
       progressInterval: 250,
       // iOS reports no progress without a `begin` callback.
       begin: ({ contentLength }) =>

@@ -5,16 +5,18 @@ import NativeVideo, {
   type OnPlaybackStateChangedData,
   type ReactVideoSource,
   type VideoRef,
-  ViewType,
 } from 'react-native-video';
 import type { Recording, VideoProps } from './video.types';
 
 function sourceOf({ uri, startSec, title, artist, artworkUri }: Recording): ReactVideoSource {
+  // Up to Android 12, the library fetches a cover on the main thread, and does not catch a failure.
+  const wouldBlock =
+    Platform.OS === 'android' && Platform.Version < 33 && !artworkUri?.startsWith('file:');
   return {
     uri,
     // Whole milliseconds, or none: Android reads an integer, and iOS never finishes a seek to where it is.
     startPosition: Math.round(startSec * 1000) || undefined,
-    metadata: { title, artist, imageUri: artworkUri },
+    metadata: { title, artist, imageUri: wouldBlock ? undefined : artworkUri },
   };
 }
 
@@ -74,8 +76,6 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
       source={source}
       style={StyleSheet.absoluteFill}
       resizeMode="contain"
-      // A SurfaceView ignores opacity and rounded corners.
-      viewType={ViewType.TEXTURE}
       repeat={repeat}
       playInBackground
       playWhenInactive

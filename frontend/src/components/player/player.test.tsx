@@ -101,6 +101,27 @@ test('a sleep timer of 15 minutes at 23:00 repeats, fades and pauses at 23:15 wi
   await waitFor(() => expect(notificationCentre.scheduled()).toEqual([]));
 });
 
+test.each([
+  ['paused after completing', 560],
+  ['played to its end', 600],
+])('a class left in the player, %s, counts again the next day', async (_, seconds) => {
+  const player = await openDownloaded(yoga);
+  await run(player, seconds - 5, true);
+  await run(player, 5);
+  await act(async () => player.lockScreenPause());
+  await run(player, 24 * 3600, true);
+
+  await act(async () => player.commands.resume());
+  await run(player, 5);
+  expect(player.positionSec).toBe(5);
+  await run(player, 540, true);
+  await run(player, 5);
+  expect(await queueOnDisk()).toMatchObject([
+    { localDate: '2027-02-01' },
+    { localDate: '2027-02-02' },
+  ]);
+});
+
 test('with progress events frozen too, an alarm on Android or a timer on iOS stops it', async () => {
   const player = await openDownloaded(rain);
   await setSleepTimer(15);
@@ -153,7 +174,7 @@ test('a pause from the lock screen, or by pulling out headphones, holds', async 
   const player = await openDownloaded(yoga);
   await run(player, 10);
   await act(async () => player.lockScreenPause());
-  await act(async () => player.enterForeground());
+  await act(async () => player.applyFlag());
   expect(player.playing).toBe(false);
 
   await press('Play');

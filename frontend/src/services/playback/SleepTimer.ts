@@ -49,7 +49,9 @@ export class SleepTimer {
 
   check(): void {
     if (!this.deadline) return;
-    const left = Math.min(1, (this.deadline - Date.now()) / FADE_MS);
+    const left = (this.deadline - Date.now()) / FADE_MS;
+    // On iOS, each change of volume sets up the audio session again.
+    if (left >= 1) return;
     // Along a curve, because the ear hears a straight fade as a sudden drop at its end.
     if (left > 0) return this.player.setVolume(left ** 2);
     this.player.onDue(this.deadline);

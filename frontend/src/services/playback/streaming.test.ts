@@ -1,6 +1,7 @@
 import type { Session } from '@respite/core/catalog/entities';
 import { practiceApi } from '@respite/core/practice/api';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { store } from '../../store';
 import { playthroughSaved } from '../../store/player';
 import { faultyNetwork } from '../../test/network';
@@ -43,6 +44,14 @@ test('a streamed class completes, and playing on raises its minutes on the serve
   await sees('1 day in a row');
   await act(sendPractice);
   expect(await api.call(practiceApi.progress)).toMatchObject({ totalMinutes: 10 });
+});
+
+test('up to Android 12, the lock screen gets no cover that would have to be fetched', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+  const coverUrl = 'https://respite.test/cover.webp';
+  const { source } = await openSession({ ...session, coverUrl });
+  version.mockRestore();
+  expect(source.metadata?.imageUri).toBe(Platform.OS === 'ios' ? coverUrl : undefined);
 });
 
 test.each([
