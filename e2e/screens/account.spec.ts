@@ -100,7 +100,7 @@ test('a member adds a private address, changes her password, takes her data, and
   await field(page, 'Private e-mail').fill(email.replace('@', '+home@'));
   await field(page, 'Current password').fill(member.password);
   await button(page, 'Send confirmation link').click();
-  await expect(page.getByText('That is your work mailbox.')).toBeVisible();
+  await expect(page.getByText('That is a work address.')).toBeVisible();
   await look(page, 'private-address');
   await field(page, 'Private e-mail').fill(PRIVATE);
   await button(page, 'Send confirmation link').click();

@@ -15,8 +15,9 @@ import { changeUser } from './profile';
 
 const VERIFY_HOURS = 24;
 
-const domainOf = (email: string): string => email.slice(email.lastIndexOf('@') + 1);
-const mailboxOf = (email: string): string => `${email.split(/[+@]/)[0]}@${domainOf(email)}`;
+const domainOf = (email: string): string => `.${email.slice(email.lastIndexOf('@') + 1)}`;
+const isUnder = (email: string, other: string): boolean =>
+  domainOf(email).endsWith(domainOf(other));
 
 export async function offerPrivateEmail(
   services: Services,
@@ -25,11 +26,9 @@ export async function offerPrivateEmail(
 ): Promise<User> {
   const { db, clock, limits, mail, publicUrl } = services;
   const user = await confirmPassword(services, userId, password);
-  if (mailboxOf(email) === mailboxOf(user.email)) {
-    throw badInput(
-      'email',
-      'That is your work mailbox. Use one that your employer does not control.',
-    );
+  // An alias reaches the work mailbox too, and a reset sent to it would seal nothing.
+  if (isUnder(email, user.email) || isUnder(user.email, email)) {
+    throw badInput('email', 'That is a work address. Use one that your employer does not control.');
   }
   if (!(await limits.take(MAILED_LINKS, userId))) throw tooOften();
   const expiresAt = addHours(clock.now(), VERIFY_HOURS);

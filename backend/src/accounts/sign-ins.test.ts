@@ -84,6 +84,17 @@ test('with a verified private address, resets go only there and seal nothing', a
   expect(await server.mailTo(email)).toEqual([]);
 });
 
+test.each(['ana.silva@acme.test', 'ana@uk.acme.test'])(
+  '%s is not a private address',
+  async (email) => {
+    const { password, call } = await server.addAccount('member');
+    await expect(call(meApi.setPrivateEmail, { body: { email, password } })).rejects.toMatchObject({
+      field: 'email',
+    });
+    await call(meApi.setPrivateEmail, { body: { email: 'ana@notacme.test', password } });
+  },
+);
+
 test('changing the password keeps this sign-in, and ends the others and any reset link', async () => {
   const { email, password, call } = await server.addAccount('member');
   const other = (await post('/auth/login', { email, password })).body;
