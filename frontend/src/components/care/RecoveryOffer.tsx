@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useOnline } from '../../hooks/useOnline';
-import { useUser } from '../../services/account';
+import { refreshUser, useUser } from '../../services/account';
 import { useCreateRecoveryCode } from '../../services/care';
 import { RecoveryCodeCard } from './RecoveryCodeCard';
 
@@ -9,8 +9,11 @@ export function RecoveryOffer(): ReactNode {
   const { privateEmail, hasRecoveryCode } = useUser();
   const { mutate } = useCreateRecoveryCode();
   const due = useOnline() && !privateEmail && !hasRecoveryCode;
+  const [checked, setChecked] = useState(false);
   useEffect(() => {
-    if (due) mutate();
-  }, [due, mutate]);
+    if (due && checked) mutate();
+    // Another device may have been given a code, which a new one would void.
+    else if (due) void refreshUser().then(() => setChecked(true));
+  }, [due, checked, mutate]);
   return <RecoveryCodeCard />;
 }
