@@ -1,4 +1,5 @@
 import { chatApi } from '@respite/core/chat/chat-api';
+import { rosterApi } from '@respite/core/roster/roster-api';
 import { addMinutes } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { serverForSuite } from '../test/suite';
@@ -64,6 +65,25 @@ test('the inbox puts the longest unanswered first and closed threads last', asyn
     status: 'open',
     unread: 1,
   });
+});
+
+test('a member who was removed and restored keeps her place in the inbox', async () => {
+  const therapist = await server.addAccount('therapist');
+  const [restored, silent] = [
+    await openThread(server, therapist),
+    await openThread(server, therapist),
+  ];
+  await restored.member.say('Hello');
+  const { email, companyId } = restored.member;
+  const admin = await server.addAccount('admin', { companyId });
+  const list = () => admin.call(rosterApi.save, { body: { people: [{ email }] } });
+  await list();
+  await admin.call(rosterApi.remove, { params: (await admin.call(rosterApi.list)).items[0] });
+  await list();
+  expect((await therapist.call(chatApi.conversations)).items).toMatchObject([
+    restored.params,
+    silent.params,
+  ]);
 });
 
 test('reply hours reach the member as instants, across a change of clocks', async () => {

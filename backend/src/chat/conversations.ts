@@ -24,8 +24,9 @@ const PAGE_SIZE = 50;
 const ORDER = {
   memberId: [isNull(conversations.therapistId), desc(conversations.createdAt)],
   therapistId: [
-    eq(conversations.status, 'closed'),
+    // First, since a member who was removed and restored may be waiting in a closed thread.
     asc(conversations.waitingSince),
+    eq(conversations.status, 'closed'),
     sql`${conversations.lastMessageAt} desc nulls last`,
   ],
 };

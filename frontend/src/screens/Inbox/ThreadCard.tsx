@@ -11,8 +11,8 @@ import { navigate } from '../../navigation/navigate';
 
 function useStanding({ status, waitingSince, lastMessageAt }: Conversation): string {
   const { t } = useTranslation('chat');
-  if (status === 'closed') return t('closed');
   if (waitingSince) return t('inbox.waiting', { span: formatDistanceToNow(waitingSince) });
+  if (status === 'closed') return t('closed');
   return lastMessageAt
     ? t('inbox.answered', { span: formatDistanceToNow(lastMessageAt) })
     : t('inbox.silent');
