@@ -15,7 +15,8 @@ describe('the leaderboard', () => {
     const acme = await companyWithChallenge(server);
     const [ana, ben] = await acme.team('Design', [9000, 1000, null]);
     const [cleo] = await acme.team('Sales', [600, 600, 600, 600, 600, null]);
-    await acme.team('Empty', []);
+    await acme.list({ email: 'not.joined@acme.test' }, 'Renamed since');
+    await acme.list({ email: 'not.joined@acme.test' }, 'Empty');
     const seenBy = async (member: TestAccount) =>
       (await acme.view(member)).leaderboard.map(({ name, score }) => `${name} ${score}`);
 

@@ -1,8 +1,9 @@
 import type { TeamTally } from '@respite/core/challenges/rules';
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, exists, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { teams, users } from '../accounts/tables';
 import { prepared } from '../infra/database/db';
 import type { Services } from '../infra/services';
+import { roster } from '../roster/tables';
 import { participants, type Challenge } from './tables';
 
 const LARGE_COMPANY = 1000;
@@ -26,6 +27,13 @@ const talliesOf = (name: string, whichTeams: SQL) =>
       )
       .where(whichTeams)
       .groupBy(teams.id)
+      // A team that a later import renamed or did away with is not merely empty.
+      .having(
+        or(
+          gt(count(users.id), 0),
+          exists(db.select().from(roster).where(eq(roster.teamId, teams.id))),
+        ),
+      )
       .prepare(name),
   );
 

@@ -24,7 +24,7 @@ export async function companyWithChallenge(server: TestServer) {
     const entries = Object.entries(days).map(([date, value]) => ({ date, value }));
     return member.call(challengeApi.putEntries, { params, body: { source: 'healthkit', entries } });
   };
-  const list = ({ email }: TestAccount, team?: string) =>
+  const list = ({ email }: { email: string }, team?: string) =>
     admin.call(rosterApi.save, { body: { people: [{ email, team }] } });
 
   return {
