@@ -48,8 +48,13 @@ services:
   backup:
     <<: *respite
     entrypoint: [sh, -c]
-    command: ['while true; do sleep 86400 & respite backup /backups; wait; done']
-    healthcheck: { disable: true }
+    command:
+      - while true; do sleep 86400 & until respite backup /backups; do sleep 600; done; wait; done
+    # Unhealthy once the newest backup is 26 hours old.
+    healthcheck:
+      test: find /backups -maxdepth 1 -name 'respite-*Z' -mmin -1560 | grep -q .
+      interval: 10m
+      start_period: 1h
     volumes: [backups:/backups]
     depends_on:
       app: { condition: service_healthy }

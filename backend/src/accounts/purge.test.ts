@@ -12,7 +12,8 @@ import { assets } from '../catalog/tables';
 import { rawRows } from '../chat/test/stored';
 import { closeAccount } from '../test/lifecycle';
 import { serverForSuite } from '../test/suite';
-import { mailedTokens, signIns } from './tables';
+import { purgeAccounts } from './purge';
+import { mailedTokens, signIns, users } from './tables';
 import { activeMember } from './test/active-member';
 
 const server = await serverForSuite({ now: '2027-03-01T08:00Z' });
@@ -67,6 +68,17 @@ test('after a member’s own deletion, no table or file holds anything of her bu
   expect(await traces()).toEqual([account.email]);
   expect(await storedFiles()).toEqual([]);
   expect((await admin.call(rosterApi.list)).items).toMatchObject([{ email: account.email }]);
+});
+
+test('an account that cannot be purged fails the job, after the others are gone', async () => {
+  const [stuck, other] = [await server.addAccount('member'), await server.addAccount('member')];
+  for (const account of [stuck, other]) await closeAccount(account);
+  const purge = async (_, id) => expect(id).not.toBe(stuck.id);
+  await expect(purgeAccounts({ ...server.services, subjects: [{ purge }] })).rejects.toThrow(
+    'Accounts left unpurged: 1',
+  );
+  expect(await db.$count(users, eq(users.id, other.id))).toBe(0);
+  await server.runJobs();
 });
 
 test('a removed member’s data is kept for 14 days, and her roster row and name in the audit log for 15', async () => {

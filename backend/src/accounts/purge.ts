@@ -9,6 +9,7 @@ export async function purgeAccounts(services: Services): Promise<void> {
     isNotNull(users.deletedAt),
     or(isNull(users.restorableUntil), lte(users.restorableUntil, clock.now())),
   );
+  let failures = 0;
   for (const { id } of await db.select({ id: users.id }).from(users).where(due)) {
     await db
       .transaction(async (tx) => {
@@ -22,8 +23,12 @@ export async function purgeAccounts(services: Services): Promise<void> {
         await tx.delete(users).where(eq(users.id, id));
       })
       // One account's trouble must not keep the others' data. The next run tries it again.
-      .catch((err: unknown) => log.error({ err }, 'An account could not be purged'));
+      .catch((err: unknown) => {
+        failures += 1;
+        log.error({ err }, 'An account could not be purged');
+      });
   }
+  if (failures > 0) throw new Error(`Accounts left unpurged: ${failures}`);
 }
 
 /** Forgets the tokens and invitations that nobody can use any more. */

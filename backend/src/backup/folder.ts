@@ -52,22 +52,25 @@ async function copyFiles(files: Files, backup: string, last?: string): Promise<v
 
 interface Sources {
   now: Date;
-  files: Files;
+  openFiles: () => Promise<Files>;
   dumpTo: (file: string) => Promise<void>;
 }
 
 /** Returns the new backup's path. It has that name only once it is whole. */
-export async function addBackup(folder: string, { now, files, dumpTo }: Sources): Promise<string> {
+export async function addBackup(
+  folder: string,
+  { now, openFiles, dumpTo }: Sources,
+): Promise<string> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   // First, so that the deletion promise holds even while backups fail.
   const last = (await deleteOld(folder, now)).at(-1);
   const backup = join(folder, nameAt(now));
   const unfinished = backup + UNFINISHED;
-  await mkdir(unfinished, { mode: 0o700 });
+  await mkdir(filesIn(unfinished), { recursive: true, mode: 0o700 });
   try {
     // A file is stored before anything refers to it, so this order finds all that the dump needs.
     await dumpTo(dumpIn(unfinished));
-    await copyFiles(files, unfinished, last && join(folder, last));
+    await copyFiles(await openFiles(), unfinished, last && join(folder, last));
     await rename(unfinished, backup);
   } finally {
     await rm(unfinished, { recursive: true, force: true });

@@ -10,7 +10,7 @@ export async function backup(folder: string): Promise<void> {
   const databaseUrl = databaseUrlOf(settings);
   const made = await addBackup(resolve(folder), {
     now: systemClock.now(),
-    files: await openFiles(settings),
+    openFiles: () => openFiles(settings),
     dumpTo: (file) => runTool('pg_dump', databaseUrl, ['--format=custom', `--file=${file}`]),
   });
   console.log(made);

@@ -1,21 +1,16 @@
-import { setTimeout } from 'node:timers/promises';
 import { checksFor } from '../doctor/checks';
+import { within } from '../infra/deadline';
 import { reasonOf } from '../infra/log';
 import { doubtsAbout, readSettings } from '../infra/settings';
 import { SetupError } from '../infra/setup-error';
 
 const PATIENCE_SECONDS = 12;
 
-async function giveUp(): Promise<never> {
-  await setTimeout(PATIENCE_SECONDS * 1000);
-  throw new SetupError(`No answer in ${PATIENCE_SECONDS} seconds.`);
-}
-
 export async function doctor(): Promise<void> {
   const settings = readSettings(process.env);
   const findings = await Promise.all(
     checksFor(settings).map(({ name, run }) =>
-      Promise.race([run(), giveUp()]).then(
+      within(PATIENCE_SECONDS, run()).then(
         (text) => ({ verdict: 'ok', name, text }),
         (error: unknown) => {
           const text = error instanceof SetupError ? error.message : reasonOf(error);

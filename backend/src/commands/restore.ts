@@ -26,8 +26,10 @@ async function copyFiles(db: Db, from: Files, to: Files): Promise<void> {
 export async function restore(backup: string): Promise<void> {
   const settings = readSettings(process.env);
   const databaseUrl = databaseUrlOf(settings);
-  if (!existsSync(dumpIn(backup))) {
-    throw new SetupError(`${backup} is not a backup. Name one folder that "respite backup" made.`);
+  if (![dumpIn(backup), filesIn(backup)].every(existsSync)) {
+    throw new SetupError(
+      `${backup} is not a whole backup. Name one folder that "respite backup" made.`,
+    );
   }
   await makeDataDir(settings);
   const files = await openFiles(settings);
@@ -41,5 +43,7 @@ export async function restore(backup: string): Promise<void> {
     await db.delete(signIns);
     await copyFiles(db, localFiles(filesIn(backup)), files);
   });
-  console.log('Restored. Start with the SECRET_KEY of that day. Everyone must sign in again.');
+  console.log(
+    'Restored, under the SECRET_KEY of that day: repeat any later "rotate-key" before you start. Everyone must sign in again.',
+  );
 }

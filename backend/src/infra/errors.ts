@@ -19,7 +19,7 @@ const invalid = (path: string, message = 'Not valid.'): ApiError =>
   badInput(path, `${path}: ${message}`);
 
 /** Connection faults, and PostgreSQL's classes for a lost connection, no resources and a shutdown. */
-const OUTAGE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57P)/;
+const OUTAGE = /^(ECONN|EHOST|ENET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57P)/;
 
 function isOutage(error: unknown): boolean {
   const { code, message } = safeError(error);

@@ -6,6 +6,8 @@ import type { Redis } from 'ioredis';
 import { afterEachOutage } from './redis';
 
 const MAX_EVENT_BYTES = 128 * 1024;
+const STREAM = 'socket.io';
+const STREAM_KEEP_MS = 60_000;
 
 /** Every socket is in these rooms from the moment it connects. */
 export const rooms = {
@@ -27,7 +29,12 @@ export interface Live {
 }
 
 async function shareThrough(redis: Redis, io: Server): Promise<void> {
-  io.adapter((await import('@socket.io/redis-streams-adapter')).createAdapter(redis));
+  const { createAdapter } = await import('@socket.io/redis-streams-adapter');
+  io.adapter(createAdapter(redis, { streamName: STREAM }));
+  // The adapter trims by length alone, and events hold callers' addresses and who met whom.
+  const trim = () => redis.xtrim(STREAM, 'MINID', Date.now() - STREAM_KEEP_MS).catch(() => 0);
+  const trimming = setInterval(trim, STREAM_KEEP_MS / 10).unref();
+  redis.on('end', () => clearInterval(trimming));
   // Events from other instances were lost. A client that loses its connection comes back and catches up.
   afterEachOutage(redis, () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
 }

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Redis } from 'ioredis';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { type Db, rowsOf } from './database/db';
+import { PROBE_SECONDS, within } from './deadline';
 import { listen } from './http/listen';
 import type { Services } from './services';
 import { mails } from './tables';
@@ -52,7 +53,7 @@ function watchState({ db, live }: Services, redis: Redis | undefined, registry: 
 
   return async (): Promise<void> => {
     // A scrape matters most while the database is away.
-    const queues = await readQueues(db).catch(() => undefined);
+    const queues = await within(PROBE_SECONDS, readQueues(db)).catch(() => undefined);
     sockets.set(live.io.sockets.sockets.size);
     up.set({ service: 'database' }, queues ? 1 : 0);
     if (redis) up.set({ service: 'redis' }, redis.status === 'ready' ? 1 : 0);

@@ -19,13 +19,18 @@ test('a backup of a running server comes back whole', async () => {
 
 test('daily backups share their files, and let a deleted one go within 14 days', async () => {
   const [folder, files] = [join(scratch, 'daily'), localFiles(join(scratch, 'store'))];
-  const onDay = (day: number, dumpTo = async () => undefined) =>
-    addBackup(folder, { now: new Date(Date.UTC(2027, 2, day, 3)), files, dumpTo });
+  const onDay = (day: number, openFiles = async () => files) =>
+    addBackup(folder, {
+      now: new Date(Date.UTC(2027, 2, day, 3)),
+      openFiles,
+      dumpTo: async () => undefined,
+    });
   const copiesOf = (name: string) =>
     readdirSync(folder, { recursive: true }).filter((path) => basename(path) === name).length;
   await files.put('media/class.mp4', Buffer.from('a class'));
   await files.put('voice/clip.bin', Buffer.from('a voice'));
   mkdirSync(join(folder, 'respite-notes'), { recursive: true });
+  await files.put('.DS_Store', Buffer.from('a stray'));
   await onDay(1);
   await files.remove('voice/clip.bin');
   for (let day = 2; day < 14; day += 1) await onDay(day);

@@ -1,7 +1,9 @@
+import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openFiles } from '../infra/files/open';
 import { readSettings } from '../infra/settings';
+import { freePort } from '../test/process';
 import { folderForSuite, storeForSuite } from './test/services';
 import { expectRestored, expectWholeFiles } from './test/storage';
 
@@ -26,4 +28,12 @@ test('a missing bucket and a wrong key each get one line', async () => {
   await expect(open({ S3_SECRET_KEY: 'wrong' })).rejects.toThrow(
     /^Cannot use S3_BUCKET.*signature/,
   );
+});
+
+test('a store that never answers is given up on', async () => {
+  const port = await freePort();
+  const silent = createServer().listen(port, '127.0.0.1');
+  onTestFinished(() => void silent.close());
+  const settings = { ...(await newBucket()), S3_ENDPOINT: `http://127.0.0.1:${port}` };
+  await expect(openFiles(readSettings(settings))).rejects.toThrow('No answer in 30 seconds.');
 });

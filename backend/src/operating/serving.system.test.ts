@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
+import { Redis } from 'ioredis';
 import { expect, onTestFinished, test } from 'vitest';
 import { sentryForSuite } from '../chat/test/sentry';
 import { freePort, startInstance } from '../test/process';
@@ -96,6 +99,44 @@ test('a transaction whose connection is lost before it begins gives that connect
   expect((await db.transaction((tx) => tx.execute(sql`select 1 as one`))).rows).toEqual([
     { one: 1 },
   ]);
+});
+
+test('a database that goes silent fails readiness and shows in the metrics', async () => {
+  const database = new URL(server.settings.DATABASE_URL);
+  const { hostname, port } = database;
+  const links = [];
+  let silent = false;
+  database.host = `127.0.0.1:${await freePort()}`;
+  const between = createServer((link) => {
+    links.push(link.on('error', () => undefined));
+    if (!silent) pipeline(link, connect(Number(port), hostname), link, () => undefined);
+  }).listen(Number(database.port), database.hostname);
+  const METRICS_PORT = String(await freePort());
+  const { url } = await instanceWith({ DATABASE_URL: database.href, METRICS_PORT });
+  onTestFinished(() => {
+    between.close();
+    for (const link of links) link.destroy();
+  });
+
+  silent = true;
+  for (const link of links) link.unpipe();
+  expect((await fetch(`${url}/api/health`)).status).toBe(503);
+  const metrics = await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`);
+  expect(await metrics.text()).toContain('respite_service_up{service="database"} 0');
+});
+
+test('an event leaves Redis after a minute', async () => {
+  const client = new Redis(redis.url);
+  onTestFinished(() => client.disconnect());
+  await client
+    .multi()
+    .del('socket.io')
+    .xadd('socket.io', Date.now() - 61_000, 'old', '')
+    .exec();
+  const recent = await client.xadd('socket.io', '*', 'recent', '');
+  const fields = async () => (await client.xrange('socket.io', '-', recent)).flat(2);
+  await until(async () => !(await fields()).includes('old'));
+  expect(await fields()).toContain('recent');
 });
 
 test('metrics are on their own port, and requests go on while Redis is away', async () => {

@@ -23,7 +23,8 @@ export function localFiles(root: string): Files {
     read: async (key, range) => (await open(join(root, key))).createReadStream(range),
     remove: (key) => rm(join(root, key), { force: true }),
     async *keys() {
-      for (const folder of existsSync(root) ? await readdir(root) : []) {
+      const entries = existsSync(root) ? await readdir(root, { withFileTypes: true }) : [];
+      for (const { name: folder } of entries.filter((entry) => !entry.isFile())) {
         for await (const { name } of await opendir(join(root, folder)))
           if (!name.endsWith(UNFINISHED)) yield `${folder}/${name}`;
       }

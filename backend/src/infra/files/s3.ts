@@ -1,21 +1,37 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import http from 'node:http';
+import https from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client, S3Error } from 'minio';
+import { timedOut } from '../deadline';
 import { reasonOf } from '../log';
 import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import type { Files } from './files';
 
 const PART_BYTES = 8 * 1024 * 1024;
+const SILENCE_SECONDS = 30;
+
+/** The client would wait for ever. Once a reply has begun, the pause may be a player's own. */
+function impatient({ request }: Pick<typeof http, 'request'>): typeof http.request {
+  return (...given: unknown[]) => {
+    const sent = request(...(given as Parameters<typeof request>));
+    return sent
+      .setTimeout(SILENCE_SECONDS * 1000, () => sent.destroy(timedOut(SILENCE_SECONDS)))
+      .on('response', () => sent.setTimeout(0));
+  };
+}
 
 export async function s3Files(endpoint: string, settings: Settings): Promise<Files> {
   const { hostname, port, protocol } = new URL(endpoint);
   const bucket = settings.S3_BUCKET ?? '';
+  const useSSL = protocol === 'https:';
   const client = new Client({
     endPoint: hostname,
     port: Number(port) || undefined,
-    useSSL: protocol === 'https:',
+    useSSL,
+    transport: { request: impatient(useSSL ? https : http) },
     accessKey: settings.S3_ACCESS_KEY,
     secretKey: settings.S3_SECRET_KEY,
     partSize: PART_BYTES,

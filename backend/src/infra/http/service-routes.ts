@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { serviceApi } from '@respite/core/api/service-api';
+import { PROBE_SECONDS, within } from '../deadline';
 import { notFound } from '../errors';
 import type { Services } from '../services';
 import type { Route } from './route';
@@ -18,7 +19,7 @@ const FILE_TYPES: Record<string, string> = {
 
 export function serviceRoutes(route: Route, { db, files, settings }: Services): void {
   route(serviceApi.health, async () => {
-    await db.execute(sql`select 1`);
+    await within(PROBE_SECONDS, db.execute(sql`select 1`));
     return { ok: true as const };
   });
 

@@ -1,8 +1,10 @@
 // What a folder and a bucket must both do.
 import { statSync } from 'node:fs';
+import { rename } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { expect, onTestFinished } from 'vitest';
+import { filesIn } from '../../backup/folder';
 import { openFiles } from '../../infra/files/open';
 import { type Environment, readSettings } from '../../infra/settings';
 import { postgresDatabase } from '../../test/database';
@@ -57,6 +59,9 @@ export async function expectRestored(
   expect(await restore({ ...first.settings, ...database.settings })).toContain(
     'store is not empty',
   );
+  await rename(filesIn(backup), `${backup}.files`);
+  expect(await restore()).toContain('is not a whole backup');
+  await rename(`${backup}.files`, filesIn(backup));
   expect(await restore()).toMatch(/^Restored/);
 
   const second = await startTestServer({ now, settings: fresh });
