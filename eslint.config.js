@@ -59,6 +59,24 @@ export default defineConfig(
     rules: forbid(applications, phoneOnly),
   },
   {
+    // A phone has none of these, though the browser build and the tests do.
+    files: ['{core,frontend}/src/**'],
+    ignores: ['**/*.web.{ts,tsx}', ...tests],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'localStorage',
+        'sessionStorage',
+        'indexedDB',
+        'navigator',
+        'crypto',
+        'Buffer',
+      ],
+    },
+  },
+  {
     files: ['{frontend,console}/src/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },

@@ -18,6 +18,9 @@ export default defineConfig(({ mode }) => ({
     env: { TZ: 'UTC' },
     testTimeout: mode === 'long' ? 1_200_000 : 120_000,
     hookTimeout: 180_000,
+    // Loading the server takes longer than most files' tests, and each file starts one of its own.
+    isolate: mode === 'long',
+    maxWorkers: '100%',
     fileParallelism: mode !== 'long',
   },
 }));

@@ -29,6 +29,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/src/test/startServer.js',
   globalTeardown: '<rootDir>/src/test/stopServer.js',
+  maxWorkers: 2,
   testTimeout: 240_000,
   // The app's timers and connections are made to last, and would keep a one-process run alive.
   forceExit: true,

@@ -95,7 +95,8 @@ export async function lookAtTrouble(
   await expect(retry.first()).toBeVisible();
   await look(page, `${name}-failed`);
   await page.context().setOffline(true);
-  await retry.first().click();
+  // A query that was being repeated just then has paused by itself, and has no button.
+  await retry.evaluateAll(([button]: HTMLElement[]) => button?.click());
   await look(page, `${name}-offline`);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);

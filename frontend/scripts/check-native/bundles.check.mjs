@@ -24,12 +24,11 @@ const NOT_IN_HERMES = [
   /\.(toSorted|randomUUID|fromAsync|isWellFormed|toWellFormed)\(/,
   /\bIntl\.(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames|DurationFormat|Locale)\b/,
   /\btimeZone:|\bsupportedValuesOf\b|'@date-fns\/tz'/,
-  /(?<![.\w])(window|document|localStorage|sessionStorage|indexedDB|navigator|crypto|Buffer)\.[a-z]\w*/,
   /\bnew (TextDecoder|BroadcastChannel|ReadableStream|Worker)\b|from 'node:/,
 ];
 
-for (const platform of PLATFORMS) {
-  describe(`the ${platform} release bundle`, () => {
+function checkBundle(platform) {
+  describe(platform, () => {
     const folder = emptyFolder(platform);
     const script = join(folder, 'index.js');
     let modules, ours;
@@ -101,3 +100,5 @@ for (const platform of PLATFORMS) {
     });
   });
 }
+
+describe('the release bundles', { concurrency: true }, () => PLATFORMS.forEach(checkBundle));
