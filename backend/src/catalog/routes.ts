@@ -2,6 +2,7 @@ import { catalogApi, type ListQuery } from '@respite/core/catalog/catalog-api';
 import type { Program, Session } from '@respite/core/catalog/entities';
 import { passes } from '@respite/core/catalog/filters';
 import { eq } from 'drizzle-orm';
+import { pageOf } from '../infra/database/page';
 import { badInput } from '../infra/errors';
 import type { Route } from '../infra/http/route';
 import type { Services } from '../infra/services';
@@ -12,15 +13,14 @@ import { sessions } from './tables';
 
 const PAGE_SIZE = 100;
 
-function pageOf<Item extends Program | Session>(
+function listed<Item extends Program | Session>(
   all: Item[],
   { cursor, ...filters }: ListQuery,
 ): { items: Item[]; nextCursor?: string } {
   const start = cursor ? all.findIndex(({ id }) => id === cursor) + 1 : 0;
   if (cursor && start === 0) throw badInput('cursor', 'The list has changed. Start it again.');
   const matching = all.slice(start).filter((item) => passes(item, filters));
-  const items = matching.slice(0, PAGE_SIZE);
-  return { items, nextCursor: matching.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return pageOf(matching, PAGE_SIZE, ({ id }) => id);
 }
 
 export function catalogRoutes(route: Route, services: Services): void {
@@ -34,11 +34,11 @@ export function catalogRoutes(route: Route, services: Services): void {
   });
 
   route(catalogApi.programs, async ({ query }) =>
-    pageOf((await publishedCatalog(services)).catalog.programs, query),
+    listed((await publishedCatalog(services)).catalog.programs, query),
   );
 
   route(catalogApi.sessions, async ({ query }) =>
-    pageOf((await publishedCatalog(services)).catalog.sessions, query),
+    listed((await publishedCatalog(services)).catalog.sessions, query),
   );
 
   route(catalogApi.session, ({ params }) => publishedSession(services, params.id));

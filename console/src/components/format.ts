@@ -10,8 +10,3 @@ export const date = (iso: string): string => format(parseISO(iso), 'd MMM yyyy')
 export const dateAndTime = (iso: string): string => format(parseISO(iso), 'd MMM yyyy, HH:mm');
 
 export const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
-
-export function clock(seconds: number): string {
-  const whole = Math.floor(seconds);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
-}

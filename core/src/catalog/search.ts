@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { slicesOf } from '../plain/slices';
 import type { Program, Session } from './entities';
 import type { Library } from './library';
 
@@ -21,12 +22,6 @@ const wordsOf = (text: string): string[] =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .split(/[\s!-/:-@[-`{-~–—“”·]+/)
     .filter(Boolean);
-
-function slicesOf<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-    items.slice(at * size, (at + 1) * size),
-  );
-}
 
 function fieldsOf(library: Library, listing: Listing): [text: string, weight: number][] {
   const details = [library.expertById.get(listing.expertId)?.displayName, listing.level];

@@ -1,3 +1,4 @@
+import { slicesOf } from '@respite/core/plain/slices';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { ConstructorOptions } from 'pg-boss';
@@ -46,9 +47,7 @@ const BATCH_SIZE = 1000;
 
 /** Slices small enough for one statement, which PostgreSQL limits to 65,535 parameters. */
 export function batchesOf<Item>(items: readonly Item[], size = BATCH_SIZE): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  return slicesOf(items, size);
 }
 
 type Effect = () => unknown;

@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import { Button, Group, NativeSelect, TextInput } from '@mantine/core';
 import { CATEGORIES } from '@respite/core/catalog/vocabulary';
 import { editorApi, type Library } from '@respite/core/editor/editor-api';
@@ -8,7 +9,6 @@ import { api } from '../../api/client';
 import { useApi } from '../../api/hooks';
 import { Card } from '../../components/Card';
 import { Empty } from '../../components/Empty';
-import { clock } from '../../components/format';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { choicesOf, labelOf } from './inputs';
@@ -66,7 +66,7 @@ function SessionList({ sessions }: Pick<Library, 'sessions'>): ReactNode {
             labelOf(session.category),
             session.topic,
             session.level && labelOf(session.level),
-            clock(session.durationSec),
+            formatClock(session.durationSec),
           ],
           pictureUrl: session.coverUrl,
           edit: () => navigate(`/sessions/${id}`),

@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeepAwake } from '../../device/keepAwake';
@@ -5,7 +6,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, useTheme } from '../../theme';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
-import { formatClock } from '../formatClock';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { ACTION_SIZE, type Hold } from './HoldButton';

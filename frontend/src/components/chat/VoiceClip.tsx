@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { ProgressBar } from '../Progress';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { toast } from '../toast';
-import { formatClock } from '../formatClock';
 
 interface Props {
   durationSec: number;

@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { ProgressBar } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { formatClock } from '../formatClock';
 import { expanded } from './expanded';
 import { CloseButton } from './TopBar';
 import { PlayPause } from './Transport';

@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import type { Session } from '@respite/core/catalog/entities';
 import { poseAt } from '@respite/core/practice/poses';
 import type { ReactNode } from 'react';
@@ -10,7 +11,6 @@ import { dotted } from '../catalog/wording';
 import { ProgressRing } from '../Progress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { formatClock } from '../formatClock';
 
 interface Props {
   session: Session;

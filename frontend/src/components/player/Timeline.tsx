@@ -1,3 +1,4 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { type NowPlaying, usePosition } from '../../services/playback/nowPlaying
 import { alpha, layout, makeStyles, useTheme } from '../../theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
-import { formatClock } from '../formatClock';
 import { SKIP_SEC } from './Transport';
 
 const THUMB_SIZE = 16;

@@ -6,7 +6,8 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { deviceZone } from '../../device/locale';
-import { rangeLabel, rangesOn, weekdayName, WEEKDAYS } from './hours';
+import { weekdayName, WEEKDAYS } from '../../components/weekdays';
+import { rangeLabel, rangesOn } from './hours';
 import { OtherZoneNotice } from './OtherZoneNotice';
 import { WeekdaySheet } from './WeekdaySheet';
 

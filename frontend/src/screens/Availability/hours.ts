@@ -2,15 +2,10 @@ import { MIDNIGHT, windowInput, type WeeklyRange } from '@respite/core/booking/a
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { setISODay } from 'date-fns/setISODay';
 import { t } from 'i18next';
 import { formatTime, momentOfTime } from '../../device/locale';
 
 export type Range = Omit<WeeklyRange, 'weekday'>;
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-export const weekdayName = (weekday: number): string => format(setISODay(0, weekday), 'EEEE');
 
 export function rangeLabel({ from, to }: Range): string {
   const shown = (time: string): string => formatTime(momentOfTime(time));

@@ -1,7 +1,7 @@
 import type { Conversation } from '@respite/core/chat/chat-api';
 import { getISODay } from 'date-fns/getISODay';
 import { useTranslation } from 'react-i18next';
-import { formatWeekdays } from '../../components/chat/weekdays';
+import { formatWeekdays } from '../../components/weekdays';
 import { formatTime } from '../../device/locale';
 
 /** The days and hours as they fall in the device's zone, which may not be the therapist's. */

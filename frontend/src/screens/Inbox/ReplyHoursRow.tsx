@@ -4,7 +4,7 @@ import { parse } from 'date-fns/parse';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { formatWeekdays, weekdayName, WEEKDAYS } from '../../components/chat/weekdays';
+import { formatWeekdays, shortWeekdayName, WEEKDAYS } from '../../components/weekdays';
 import { Chip } from '../../components/Chip';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { MomentField } from '../../components/MomentField';
@@ -65,7 +65,7 @@ function ReplyHoursSheet({
         {WEEKDAYS.map((day) => (
           <Chip
             key={day}
-            label={weekdayName(day)}
+            label={shortWeekdayName(day)}
             selected={weekdays.includes(day)}
             onPress={() => toggle(day)}
           />

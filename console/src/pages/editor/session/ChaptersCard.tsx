@@ -1,9 +1,9 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import { ActionIcon, Button, Fieldset, Group, Stack, Text, TextInput } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { IconPlayerPlay, IconTrash } from '@tabler/icons-react';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { Card } from '../../../components/Card';
-import { clock } from '../../../components/format';
 import { optionalInput } from '../inputs';
 import { PictureField } from '../PictureField';
 import type { SessionForm } from './values';
@@ -24,7 +24,7 @@ interface PoseProps {
 function Pose({ form, index, onPlay, onRemove }: PoseProps): ReactNode {
   const path = `chapters.${index}`;
   const start = form.getInputProps(`${path}.startSec`);
-  const [typed, setTyped] = useState(clock(start.value));
+  const [typed, setTyped] = useState(formatClock(start.value));
   return (
     <Fieldset legend={`Pose ${index + 1}`}>
       <Stack gap="sm">

@@ -1,8 +1,8 @@
+import { formatClock } from '@respite/core/plain/format-clock';
 import { Button, Input, Text } from '@mantine/core';
 import { editorApi } from '@respite/core/editor/editor-api';
 import { useEffect, type ReactNode, type RefObject } from 'react';
 import { Card } from '../../../components/Card';
-import { clock } from '../../../components/format';
 import { labelOf } from '../inputs';
 import { UploadButton } from '../UploadButton';
 import type { SessionForm, SessionValues } from './values';
@@ -47,7 +47,7 @@ export function RecordingCard({ form, player }: { form: SessionForm; player: Pla
       {mediaKey && <Preview session={form.values} player={player} />}
       <Text size="sm" c="dimmed" data-path="mediaKey" tabIndex={-1}>
         {mediaKey
-          ? `${labelOf(mediaType)} · ${clock(durationSec)} · ${captions.length > 0 ? `${captions.length} caption${captions.length > 1 ? 's' : ''}` : 'no captions'}`
+          ? `${labelOf(mediaType)} · ${formatClock(durationSec)} · ${captions.length > 0 ? `${captions.length} caption${captions.length > 1 ? 's' : ''}` : 'no captions'}`
           : 'An MP4 or M4A file of up to 2 GB, with H.264 video and AAC sound.'}
       </Text>
       {form.errors.mediaKey && <Input.Error size="md">{form.errors.mediaKey}</Input.Error>}
