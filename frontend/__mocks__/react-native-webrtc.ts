@@ -24,6 +24,7 @@ class Emitter {
 class Track extends Emitter {
   enabled = true;
   disposed = false;
+  described = false;
   constructor(
     readonly kind: Kind,
     readonly source = 'remote',
@@ -40,7 +41,10 @@ class Track extends Emitter {
 }
 
 export class MediaStream {
-  constructor(private readonly tracks: Track[]) {
+  private readonly tracks: Track[];
+  constructor(tracks: Track[]) {
+    // The native side silently skips a track that it does not know yet.
+    this.tracks = tracks.filter(({ source, described }) => source !== 'remote' || described);
     hardware.streams.add(this);
   }
   getTracks = (): Track[] => this.tracks;
@@ -88,6 +92,7 @@ interface Description {
 /** Carries nothing. It connects once it has both descriptions and a candidate of the other side's. */
 export class RTCPeerConnection extends Emitter {
   connectionState = 'new';
+  remoteDescription: Description | null = null;
   /** What `getStats` answers. */
   reports: object[] = [];
   readonly channel = new DataChannel();
@@ -134,6 +139,8 @@ export class RTCPeerConnection extends Emitter {
   async setRemoteDescription({ type, sdp }: Description): Promise<void> {
     const offered = type === 'offer' ? (sdp.match(/audio|video/g) as Kind[]) : [];
     for (const kind of offered) this.addTransceiver(kind, { direction: 'recvonly' });
+    for (const { track } of this.getReceivers()) track.described = true;
+    this.remoteDescription = { type, sdp };
     this.gain('remote');
   }
 

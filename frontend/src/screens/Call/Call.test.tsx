@@ -79,6 +79,8 @@ test('a member checks, waits, talks, locks the phone and hangs up', async () => 
   await sees('Waiting for Noor');
   const heard = await otherPersonJoins(psychologist, appointmentId, false);
   await announced('Connected with Noor');
+  const [feed] = screen.getByRole('img', { name: /^Live picture/ }).children;
+  expect(feed).toHaveProp('streamURL', 'remote');
   expect(heard).toContainEqual({ type: 'offer', link: 1, sdp: BOTH_WAYS });
   expect(heard).toContainEqual(expect.objectContaining({ type: 'candidate', link: 1 }));
   await sending('microphone', 'user');

@@ -115,8 +115,11 @@ export function createLink({ iceServers, outgoing, onCandidate, onChange }: Opti
     refresh,
     state: () => (ended ? 'down' : STATES[peer.connectionState]),
     theirStatus: () => theirStatus,
-    incoming: () =>
-      Object.fromEntries(peer.getReceivers().map(({ track }) => [track?.kind, track])),
+    incoming() {
+      // A phone knows no such track until the other side has described it, and would draw nothing.
+      const receivers = peer.remoteDescription ? peer.getReceivers() : [];
+      return Object.fromEntries(receivers.map(({ track }) => [track?.kind, track]));
+    },
     offer() {
       for (const kind of KINDS) peer.addTransceiver(kind, { direction: 'sendrecv' });
       return describe('createOffer');
@@ -126,7 +129,7 @@ export function createLink({ iceServers, outgoing, onCandidate, onChange }: Opti
       for (const transceiver of peer.getTransceivers()) transceiver.direction = 'sendrecv';
       return describe('createAnswer');
     },
-    accept: (sdp) => peer.setRemoteDescription({ type: 'answer', sdp }),
+    accept: (sdp) => peer.setRemoteDescription({ type: 'answer', sdp }).then(onChange),
     addCandidate: (candidate) => peer.addIceCandidate(candidate),
     sample: async () => sampleOf([...(await peer.getStats()).values()] as Report[]),
     close() {
