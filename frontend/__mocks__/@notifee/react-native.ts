@@ -21,7 +21,7 @@ const listeners: { foreground?: Listener; background?: Listener } = {};
 let launchedBy: Notification | undefined;
 let service: Notification | undefined;
 
-/** The phone's side, for tests. Like the real one, it never moves a trigger when the zone changes. */
+/** The phone's side, for tests. Like Android, it never moves a trigger when the zone changes. */
 export const notificationCentre = {
   scheduled: () => [...pending.values()].sort((a, b) => a.timestamp - b.timestamp),
   foregroundService: () => service,

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { basename, dirname } from 'node:path';
 import { it } from 'node:test';
 import xcode from '@bacons/xcode/json';
-import { found, inApp, read, readPlist } from './project.mjs';
+import { found, inApp, read, readPlist, run } from './project.mjs';
 
 function assertAllExist(folder, paths) {
   assert.notEqual(paths.length, 0, 'found no path to check');
@@ -70,7 +70,7 @@ it('every Android resource that is named exists', () => {
 
 it('every script that the Podfile and the bundling phase load exists', () => {
   const { resolve } = createRequire(inApp('ios/Podfile'));
-  const required = found(read('ios/Podfile'), /require node_file\('(.+?)'\)/g);
+  const required = found(read('ios/Podfile'), /require_from_node\('(.+?)'\)/g);
   assertAllExist(
     'ios',
     required.map((script) => resolve(script)),
@@ -122,9 +122,13 @@ it('every font is copied into the iOS app and registered', () => {
   );
 });
 
-it('each edit that the Podfile makes to a library has exactly one place', () => {
-  for (const { file, from, to } of JSON.parse(read('ios/library-edits.json'))) {
-    const source = read(createRequire(inApp('ios/Podfile')).resolve(file)).replace(to, from);
-    assert.equal(source.split(from).length, 2, file);
+it('each of our edits to a library finds its line, and is made once', async () => {
+  const script = 'scripts/edit-libraries.mjs';
+  for (const project of ['ios/Podfile', 'android/settings.gradle']) {
+    assert.ok(read(project).includes(`../${script}`), project);
+    await run(process.execPath, [script]);
+  }
+  for (const { file, to } of JSON.parse(read('library-edits.json'))) {
+    assert.equal(read(`../node_modules/${file}`).split(to).length, 2, file);
   }
 });

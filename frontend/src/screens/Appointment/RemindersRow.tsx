@@ -9,7 +9,10 @@ import { useOnForeground } from '../../hooks/useOnForeground';
 export function RemindersRow(): ReactNode {
   const { t } = useTranslation('booking');
   const [state, setState] = useState<PermissionState>('granted');
-  useOnForeground(() => void permissions.check('notifications').then(setState));
+  // Android tells of a block only in answer to a request, which itself brings the app to the foreground.
+  const learn = (next: PermissionState) =>
+    setState((was) => (was === 'blocked' && next === 'askable' ? was : next));
+  useOnForeground(() => void permissions.check('notifications').then(learn));
 
   async function allow() {
     if (state === 'blocked') await permissions.openSettings?.();
