@@ -40,6 +40,14 @@ test('acceptance check 9: Join is disabled 20 minutes before, and at 10 minutes 
     await expectSoundAndPicture(hers);
   });
 
+  await test.step('a second tab leaves the call alone', async () => {
+    const second = await his.context().newPage();
+    await second.goto('/');
+    await expect(second.getByRole('button', { name: /^Join/ })).toBeVisible();
+    await expect(second).toHaveURL('/agenda');
+    await second.close();
+  });
+
   await test.step('hanging up asks first, then releases the camera and microphone', async () => {
     await press(hers, 'Hang up');
     await press(hers, 'Leave');

@@ -7,9 +7,8 @@ import { callAudio } from '../../device/callAudio';
 import { reportCrash } from '../../device/crashReports';
 import { notifications } from '../../device/notifications';
 import { useUser } from '../../services/account';
+import { noteCall } from '../../services/call/ongoing';
 import { startSession, type CallState, type Session } from '../../services/call/session';
-import { persistor, store } from '../../store';
-import { callEntered, callLeft } from '../../store/call';
 import type { Devices } from './useDevices';
 
 function useBackgroundMicrophone(appointmentId: string, granted: boolean): void {
@@ -50,11 +49,10 @@ export function useCall(appointment: Appointment, grant: Grant, devices: Devices
       onChange: setCall,
     });
     session.current = started;
-    store.dispatch(callEntered({ appointmentId, closesAt: Date.parse(start) + JOIN_CLOSES_AFTER }));
-    void persistor.flush();
+    const forget = noteCall(appointmentId, Date.parse(start) + JOIN_CLOSES_AFTER);
     return () => {
       started.leave();
-      store.dispatch(callLeft());
+      forget();
     };
   }, [appointmentId, start, grant, offers]);
 
