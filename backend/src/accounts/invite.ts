@@ -106,7 +106,8 @@ export async function invite(
   const { publicUrl, clock, mail } = services;
   const company = place.companyId ? await lockCompany(tx, place.companyId) : undefined;
   const outside = await newTo(tx, place, people);
-  const restorable = emailsOf(outside.filter(({ taken }) => !taken));
+  // Anyone else may have been removed because their password leaked.
+  const restorable = emailsOf(outside.filter(({ taken }) => !taken && place.role === 'member'));
   const restored = new Set(await restoreAccounts(tx, services, place, restorable, company));
 
   const offer = { role: place.role, company: company?.name, days: VALID_DAYS };

@@ -115,6 +115,19 @@ test('staff are invited, listed and removed', async () => {
   ).rejects.toMatchObject({ status: 409 });
 });
 
+test('staff who are removed and invited again do not get their old password back', async () => {
+  const { operator } = world;
+  const body = { email: 'leaked@staff.test', role: 'operator' } as const;
+  await operator.call(staffApi.invite, { body });
+  const { user } = await world.join(body.email);
+  await operator.call(staffApi.remove, { params: { id: user.id } });
+  await operator.call(staffApi.invite, { body });
+  expect((await operator.call(staffApi.list)).items).toContainEqual(
+    expect.objectContaining({ ...body, status: 'invited' }),
+  );
+  expect((await world.join(body.email)).user.id).not.toBe(user.id);
+});
+
 test('inviting staff in another role withdraws the first code, and is refused once they have joined', async () => {
   const email = 'c@staff.test';
   const inviteAs = (role: StaffRole) =>

@@ -117,6 +117,7 @@ export const account = {
     removedTitle: 'Your access has ended',
     removed:
       'You are no longer on the list of people with access. If that is a mistake, ask to be listed again within 14 days, and everything will be as you left it.',
+    removedStaff: 'If that is a mistake, ask the people who run Respite for a new invitation.',
     signInAgain: 'Sign in again',
     consoleTitle: 'Your work is in the console',
     console:

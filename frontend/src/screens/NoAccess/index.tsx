@@ -22,7 +22,7 @@ async function regainAccess(signal?: AbortSignal): Promise<null> {
 /** For a suspended company, a removed account, and the roles that work in the console. */
 export default function NoAccess(): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const standing = useAppSelector((state) => state.account.standing);
+  const { standing, user } = useAppSelector((state) => state.account);
   const signOut = useSignOut('here');
   const retry = useMutation({ mutationFn: () => regainAccess() });
   // A suspension is saved on the device, and may have ended or become a removal since.
@@ -60,7 +60,7 @@ export default function NoAccess(): ReactNode {
         icon="door-closed"
         tone="warning"
         title={t('noAccess.removedTitle')}
-        message={t('noAccess.removed')}
+        message={t(user?.role === 'member' ? 'noAccess.removed' : 'noAccess.removedStaff')}
       >
         <Button label={t('noAccess.signInAgain')} onPress={() => store.dispatch(signInOffered())} />
         {leaveOrGetHelp}
