@@ -40,6 +40,13 @@ test.each([
   expect(await services.files.size(taken.key)).toBe(bytes.length);
 });
 
+test('a trimmed end is not counted, though its samples are still in the file', async () => {
+  const trimmed = Buffer.from(video);
+  const lengthAt = trimmed.indexOf('mvhd') + 20;
+  trimmed.writeUInt32BE(trimmed.readUInt32BE(lengthAt) / 2, lengthAt);
+  expect(await takeInMedia(services, Readable.from(trimmed))).toMatchObject({ durationSec: 30 });
+});
+
 test.each([
   ['an empty file', Buffer.alloc(0), 'not an MP4'],
   ['a picture', TINY_PNG, 'not an MP4'],

@@ -60,11 +60,22 @@ async function checkFormat(input: Input): Promise<void> {
   throw unplayable(`${found} ${HOW_TO_EXPORT}`);
 }
 
+/** The length in the header that opens the index at `offset`. */
+async function statedSeconds(read: Read, offset: number): Promise<number> {
+  const header = await read(offset + 8, offset + 48);
+  if (header.toString('latin1', 4, 8) !== 'mvhd') return Infinity;
+  const isWide = header[8] === 1;
+  const ticks = isWide ? Number(header.readBigUInt64BE(32)) : header.readUInt32BE(24);
+  return ticks / header.readUInt32BE(isWide ? 28 : 20) || Infinity;
+}
+
 /**
  * An MP4 is a row of boxes that each state their size, so a cut file ends inside one. Mediabunny
- * would not say so: it measures whatever part is there.
+ * would not say so: it measures whatever part is there. Nor does it heed a trimmed end, so this
+ * returns the second at which players stop.
  */
-async function checkWhole(read: Read, size: number): Promise<void> {
+async function checkWhole(read: Read, size: number): Promise<number> {
+  let endSec = Infinity;
   let offset = 0;
   let hasSamples = false;
   for (let boxes = 0; offset + 8 <= size; boxes++) {
@@ -81,13 +92,16 @@ async function checkWhole(read: Read, size: number): Promise<void> {
       offset = size;
       break;
     }
+    if (name === 'moov') endSec = await statedSeconds(read, offset);
+    if (name === 'moof') endSec = Infinity;
     hasSamples ||= name === 'mdat';
     offset += length;
   }
   if (offset !== size || !hasSamples) throw cutShort();
+  return endSec;
 }
 
-async function inspect(input: Input): Promise<Measures> {
+async function inspect(input: Input, endSec: number): Promise<Measures> {
   const video = await input.getPrimaryVideoTrack();
   const audio = await input.getPrimaryAudioTrack();
   if (!video && !audio) throw cutShort();
@@ -98,7 +112,7 @@ async function inspect(input: Input): Promise<Measures> {
   if ((await input.getFirstTimestamp(tracks)) > MAX_LEAD_SEC) {
     throw unplayable('This recording begins with an empty gap. Export it again without the gap.');
   }
-  const seconds = await input.computeDuration(tracks);
+  const seconds = Math.min(endSec, await input.computeDuration(tracks));
   if (!(seconds >= 1 && seconds <= MAX_SESSION_SEC)) {
     throw unplayable(`A recording lasts between 1 second and ${MAX_SESSION_SEC / 3600} hours.`);
   }
@@ -125,8 +139,7 @@ export async function measure(files: Files, key: string, size: number): Promise<
   const input = new Input({ source, formats: [MP4, ...NAMED_FORMATS] });
   try {
     await checkFormat(input);
-    await checkWhole(read, size);
-    return await inspect(input);
+    return await inspect(input, await checkWhole(read, size));
   } catch (error) {
     // A fault of ours must not be blamed on the editor's file.
     throw storeFault ?? (error instanceof ApiError ? error : cutShort());

@@ -25,7 +25,8 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
 
   const reportSpeed = (): void => {
     const video = element.current;
-    listener.onSpeed(!video || video.paused ? 0 : video.playbackRate);
+    const moves = video && !video.paused && video.readyState >= video.HAVE_FUTURE_DATA;
+    listener.onSpeed(moves ? video.playbackRate : 0);
   };
   const play = (): void =>
     void element.current?.play().catch(({ name }: Error) => {
@@ -69,8 +70,14 @@ export function Video({ first, repeat, listener, ref }: VideoProps): ReactElemen
       onPlay={reportSpeed}
       onPause={reportSpeed}
       onRateChange={reportSpeed}
-      onWaiting={() => listener.onBuffering(true)}
-      onCanPlay={() => listener.onBuffering(false)}
+      onWaiting={() => {
+        listener.onBuffering(true);
+        reportSpeed();
+      }}
+      onCanPlay={() => {
+        reportSpeed();
+        listener.onBuffering(false);
+      }}
       onEnded={listener.onEnd}
       onError={listener.onError}
     />
