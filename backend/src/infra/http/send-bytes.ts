@@ -12,7 +12,11 @@ export interface Bytes {
 
 /** Answers with the whole content, or the one range asked for. Players on iOS need `Range`. */
 export async function sendBytes(reply: FastifyReply, { type, size, read }: Bytes): Promise<void> {
-  const ranges = parseRange(size, reply.request.headers.range ?? '', { combine: true });
+  // The parser refuses to count back further than the start, where HTTP asks for the whole.
+  const asked = reply.request.headers.range?.replace(/(?<==-)\d+$/, (last) =>
+    String(Math.min(+last, size)),
+  );
+  const ranges = parseRange(size, asked ?? '', { combine: true });
   if (ranges === -1) {
     reply.header('content-range', `bytes */${size}`);
     throw new ApiError(416, 'bad_range', 'That range is outside the file.');
