@@ -34,6 +34,7 @@ describe('the next class of a theme', () => {
     [['back1', 'back1b'], { back1b: 'hard' }, 'back1', 'again'],
     [['back1', 'back2'], { back2: 'hard', back1: 'easy' }, 'back1b', 'gentler'],
     [['back2'], { back2: 'right' }, 'back3', 'next'],
+    [['back3'], { back3: 'right' }, 'back2', 'next'],
     [['back1', 'core2'], { core2: 'easy' }, 'back1b', 'next'],
     [ALL_BACK, { back3: 'easy' }, 'back3', 'again'],
   ])('ticked %j, felt %j: %s (%s)', (completed, feels, id, reason) => {

@@ -64,7 +64,7 @@ export function nextInTheme(path: readonly Session[], practice: Practice): Sugge
   const session = cheapest(path, (each) =>
     latest?.feel === 'hard'
       ? [Math.max(0, gap(each)), -gap(each), done(each), each === rated]
-      : [gap(each) < 0, done(each), Math.abs(gap(each))],
+      : [latest?.feel === 'easy' && gap(each) < 0, done(each), gap(each) < 0, Math.abs(gap(each))],
   );
   if (!session) return undefined;
   const change = rankOf(session.level) - rankOf(rated?.level ?? null);
