@@ -8,6 +8,16 @@ import { rememberUser } from './account';
 import { api } from './api';
 import { queryClient } from './queryClient';
 
+export const lacksRecovery = (user: User): boolean => !user.privateEmail && !user.hasRecoveryCode;
+
+/** Another device may have been given a code, which a new one would void. In doubt, it says no. */
+export async function stillLacksRecovery(): Promise<boolean> {
+  const user = await api.call(meApi.get).catch(() => undefined);
+  if (!user) return false;
+  rememberUser(user);
+  return lacksRecovery(user);
+}
+
 /** The code is shown only once, so it stays on the device until the member has saved it. */
 export function useCreateRecoveryCode(): UseMutationResult<{ code: string }, Error, void> {
   return useMutation({
