@@ -28,13 +28,15 @@ export async function signIn(
   await expect(page.getByRole('tab').first()).toBeVisible();
 }
 
-export async function expectAccessible(page: Page): Promise<void> {
+/** With `only`, by those rules alone. */
+export async function expectAccessible(page: Page, only?: string[]): Promise<void> {
   const scan = new AxeBuilder({ page })
     // No page has frames, for whose sake axe would open a second page on every scan.
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     // This experimental rule takes a badge or a running clock for part of a control's label.
     .disableRules('label-content-name-mismatch');
+  if (only) scan.withRules(only);
   // Text that is still fading in fails on contrast, so this waits for the page to settle.
   await expect
     .poll(async () =>
