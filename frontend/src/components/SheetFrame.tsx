@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal as PaperModal } from 'react-native-paper';
 import Animated, {
@@ -31,6 +31,7 @@ export function SheetFrame({ header, onClose, children }: PropsWithChildren<Prop
   const { t } = useTranslation();
   const styles = useStyles();
   const desk = useDesk();
+  const width = Math.min(useWindowDimensions().width, desk ? DIALOG_WIDTH : layout.maxWidth);
   const { top, bottom } = useSafeAreaInsets();
   const pulled = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
@@ -51,7 +52,7 @@ export function SheetFrame({ header, onClose, children }: PropsWithChildren<Prop
           onDismiss={onClose}
           overlayAccessibilityLabel={t('dismiss')}
           style={[{ marginTop: top + layout.touch }, desk ? styles.middle : styles.low]}
-          contentContainerStyle={[styles.surface, desk && styles.narrow]}
+          contentContainerStyle={[styles.surface, { width }]}
         >
           <Animated.View
             entering={desk ? FadeIn.duration(150) : SlideInDown.duration(250)}
@@ -84,8 +85,8 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   low: { marginBottom: 0, justifyContent: 'flex-end', alignItems: 'center' },
   middle: { marginBottom: layout.touch, alignItems: 'center' },
-  surface: { width: '100%', maxWidth: layout.maxWidth, flexShrink: 1 },
-  narrow: { maxWidth: DIALOG_WIDTH },
+  // On iOS Paper makes two views of it, and gives the inner one only the `max` sizes.
+  surface: { maxHeight: '100%', flexShrink: 1 },
   shrink: { flexShrink: 1 },
   panel: {
     flexShrink: 1,
