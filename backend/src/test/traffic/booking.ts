@@ -77,11 +77,12 @@ export const bookingScenarios = [
     as: member,
     params: { id },
   })),
-  scenario(appointmentApi.book, async (world) => ({
-    as: await world.spare(),
-    body: (await freeSlot(world)).body,
-    headers: { 'idempotency-key': randomUUID() },
-  })),
+  scenario(appointmentApi.book, async (world) => {
+    const [as, { body }] = [await world.spare(), await freeSlot(world)];
+    // Nobody books with the first request of their sign-in.
+    await world.call(psychologistApi.slots, { as, params: { id: body.psychologistId } });
+    return { as, body, headers: { 'idempotency-key': randomUUID() } };
+  }),
   scenario(appointmentApi.list, ({ member }) => ({ as: member })),
   scenario(appointmentApi.get, aBooking),
   scenario(appointmentApi.cancel, booked),
