@@ -11,5 +11,6 @@ export function formatTime(moment: Date | string | number): string {
 /** A moment that reads `HH:mm` on the device's clock, on a day when no clocks change. */
 export function momentOfTime(time: string): Date {
   const [hours, minutes] = time.split(':').map(Number);
-  return new Date(2001, 0, 1, hours, minutes);
+  // Hermes applies the zone's present offset to any year, and a native picker that year's own.
+  return new Date(new Date().getFullYear(), 0, 1, hours, minutes);
 }
