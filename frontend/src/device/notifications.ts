@@ -10,8 +10,6 @@ import notifee, {
 import { Platform } from 'react-native';
 import type { Channel, Notice, Notifications } from './notifications.types';
 import { takingTurns } from './turns';
-// Reminders go by the local clock, so this must listen before anything that schedules them.
-import './zoneChanges';
 
 /** Notifee throws on a time that is past when it gets to it. */
 const MIN_LEAD_MS = 2000;

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { momentOfTime } from './locale';
-import './notifications';
+import './zoneChanges';
 
 const SPANS_THAT_HERMES_CACHES = 32;
 

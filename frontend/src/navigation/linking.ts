@@ -25,6 +25,11 @@ const config = {
 let awaited: Destination | undefined;
 let launched = false;
 
+/** Android can close the app's window and keep its JavaScript. The next window has its own link. */
+export function forgetLaunch(): void {
+  launched = false;
+}
+
 export function openAfterSwitch(destination: Destination): void {
   awaited = destination;
 }
