@@ -23,6 +23,7 @@ export const appointment = z.object({
   /** Cancelled by someone other than the member, who has not yet dismissed the notice. */
   noticeDue: z.boolean(),
   memberJoined: z.boolean(),
+  createdAt: instant,
   psychologist: z.object({ displayName: z.string(), photoUrl: z.string().nullable() }),
   member: z.object({ firstName: z.string(), timezone: z.string() }),
 });

@@ -57,7 +57,7 @@ function MemberAlerts(): ReactNode {
     [],
   );
 
-  const cancelledId = noticeOf(own, dataUpdatedAt + lead)?.id;
+  const cancelledId = noticeOf(own)?.id;
   useEffect(() => {
     if (cancelledId) toast.info(t('notice.toast'));
   }, [cancelledId, t]);

@@ -20,7 +20,7 @@ export function NextAppointmentCard(): ReactNode {
   const now = useServerNow();
   const open = own.filter((appointment) => joinState(appointment, now) === 'open');
   const next = own.find((appointment) => joinState(appointment, now) === 'early');
-  const cancelled = noticeOf(own, now);
+  const cancelled = noticeOf(own);
   return (
     <>
       {cancelled && <CancellationNotice appointment={cancelled} />}

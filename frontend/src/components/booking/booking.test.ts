@@ -53,11 +53,19 @@ test('only a completed appointment counts as having met', () => {
   expect(lastSeenId(own)).toBe('met');
 });
 
-test('news of a cancellation gives way to a new booking', () => {
-  const cancelled = appointment('05T09:00', { status: 'cancelled', noticeDue: true });
-  expect(noticeOf([cancelled], at('02T09:00'))).toBe(cancelled);
-  expect(noticeOf([cancelled, appointment('06T09:00')], at('02T09:00'))).toBeUndefined();
-});
+test.each(['booked', 'in_progress', 'completed', 'cancelled'] as const)(
+  'news of a cancellation gives way to a later booking that is now %s',
+  (status) => {
+    const cancelled = appointment('05T09:00', {
+      status: 'cancelled',
+      noticeDue: true,
+      createdAt: iso('01T09:00'),
+    });
+    const instead = appointment('04T09:00', { status, createdAt: iso('02T09:00') });
+    expect(noticeOf([cancelled])).toBe(cancelled);
+    expect(noticeOf([instead, cancelled])).toBeUndefined();
+  },
+);
 
 test.each([
   ['02T23:00', 'Starts in 3 days'],

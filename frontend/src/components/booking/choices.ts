@@ -57,6 +57,9 @@ export function upcomingOf(own: Appointment[] | undefined, now: number): Appoint
 }
 
 /** A cancellation that the member has to hear of, unless they have booked again since. */
-export function noticeOf(own: Appointment[] | undefined, now: number): Appointment | undefined {
-  return upcomingOf(own, now) ? undefined : own?.filter(({ noticeDue }) => noticeDue).pop();
+export function noticeOf(own: Appointment[] = []): Appointment | undefined {
+  const lastBooked = [...own]
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
+    .pop();
+  return lastBooked?.noticeDue ? lastBooked : undefined;
 }
