@@ -16,6 +16,8 @@ const day = '2027-02-01';
 
 test.each<[string, Goal[], number, string[], Record<string, Feel>, string, string]>([
   ['a newcomer', ['sleep'], 9, [], {}, 'desk', 'first'],
+  ['a newcomer at bedtime', ['sleep'], 22, [], {}, 'rain', 'first'],
+  ['a newcomer’s goal', ['focus'], 9, [], {}, 'memory', 'first'],
   ['a goal', ['fitness'], 9, ['desk'], {}, 'squats', 'fitness'],
   ['a goal met by a topic', ['focus'], 14, ['desk'], {}, 'memory', 'focus'],
   ['sleep in the evening', ['fitness', 'sleep'], 21, ['desk'], {}, 'rain', 'sleep'],

@@ -23,6 +23,9 @@ const SIGNS: Record<Goal, { category?: Category; topic: RegExp }> = {
 const serves = (session: Session, goal: Goal): boolean =>
   session.category === SIGNS[goal].category || SIGNS[goal].topic.test(session.topic);
 
+const needsMat = (session: Session): boolean =>
+  isMovement(session) && !session.traits.includes('no-mat');
+
 /** Nobody is sent to sleep at nine in the morning, or to a workout at night. */
 function suits(session: Session, dayPart: DayPart): boolean {
   return !serves(session, dayPart === 'evening' ? 'fitness' : 'sleep');
@@ -47,13 +50,18 @@ export interface Occasion {
   goals: readonly Goal[];
 }
 
-/** A newcomer's first class: gentle, short, and possible right where they are. */
-function firstClass(library: Library, dayPart: DayPart): Session | undefined {
+/** A newcomer's first class: gentle, to their purpose, and possible right where they are. */
+function firstClass(
+  library: Library,
+  dayPart: DayPart,
+  goals: readonly Goal[],
+): Session | undefined {
   return cheapest(library.sessions, (session) => [
     rankOf(session.level),
-    session.category !== 'yoga',
-    !session.traits.includes('no-mat'),
+    needsMat(session),
     !suits(session, dayPart),
+    !goals.some((goal) => serves(session, goal)),
+    session.category !== 'yoga',
     session.durationSec,
   ]);
 }
@@ -65,7 +73,7 @@ export function recommend(
 ): Recommendation | undefined {
   const dayPart = dayPartOf(hour);
   if (practice.completedIds.size === 0) {
-    const first = firstClass(library, dayPart);
+    const first = firstClass(library, dayPart, goals);
     return first && { sessionId: first.id, reason: 'first' };
   }
   const ranks = new Map(
@@ -107,7 +115,7 @@ export function sessionFor(library: Library, practice: Practice, mood: Mood): Se
       strains(each, practice),
       rankOf(each.level),
       each.category !== category,
-      isMovement(each) && !each.traits.includes('no-mat'),
+      needsMat(each),
       practice.completedIds.has(each.id),
     ],
   );
