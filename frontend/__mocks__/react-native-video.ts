@@ -69,6 +69,11 @@ export class FakePlayer {
     if (Platform.OS === 'ios') this.setPlaying(!this.paused);
   }
 
+  setStalled(isBuffering: boolean): void {
+    this.later(() => this.props.onBuffer?.({ isBuffering }));
+    this.setPlaying(!isBuffering && !this.paused);
+  }
+
   fail(): void {
     this.props.onError?.({ error: { errorString: 'Response code: 403' } });
     this.setPlaying(false);

@@ -144,6 +144,17 @@ test('a sleep timer that ran out during a pause does not stop the next play', as
   expect(player).toMatchObject({ playing: true, volume: 1, positionSec: 10 });
 });
 
+test('a sleep timer that runs out during a stall still stops the sound', async () => {
+  const player = await openDownloaded(rain);
+  await setSleepTimer(5);
+  await run(player, 295);
+  await act(async () => player.setStalled(true));
+  await run(player, 10);
+  await act(async () => player.setStalled(false));
+  await run(player, 1);
+  expect(player.playing).toBe(false);
+});
+
 test('skipped time earns nothing, and the rest can be played afterwards', async () => {
   const player = await openDownloaded(yoga);
   await run(player, 100);

@@ -34,7 +34,8 @@ export function usePracticeSync(): void {
   }, []);
 }
 
-export function usePlaybackUpkeep({ playback, status, failure, first }: NowPlaying): void {
+export function usePlaybackUpkeep(playing: NowPlaying): void {
+  const { playback, status, failure, first, sleepAt } = playing;
   useEffect(() => {
     const watching = AppState.addEventListener('change', () => void playback.catchUp());
     return () => watching.remove();
@@ -49,7 +50,7 @@ export function usePlaybackUpkeep({ playback, status, failure, first }: NowPlayi
 
   useEffect(() => {
     if (!first || (failure !== 'offline' && failure !== 'unreachable')) return;
-    const until = Date.now() + SELF_RESUME_WITHIN_MS;
+    const until = Math.min(Date.now() + SELF_RESUME_WITHIN_MS, sleepAt ?? Infinity);
     return onlineManager.subscribe((online) => online && Date.now() < until && playback.play());
-  }, [playback, failure, first]);
+  }, [playback, failure, first, sleepAt]);
 }

@@ -2,11 +2,13 @@ import type { Session } from '@respite/core/catalog/entities';
 import type { VideoControls, VideoListener } from '../../device/video.types';
 import { Position } from './Position';
 import { SleepTimer } from './SleepTimer';
-import { forgetStream, recordingOf, sourceOf, startOf, streamOf } from './sources';
+import { forgetStream, recordingOf, sourceOf, startElsewhere, startOf, streamOf } from './sources';
 import { failedWith, isRunning, type Observer, openingState, type PlaybackState } from './state';
 import { type Start, Tracker } from './Tracker';
 
 const MAX_RELOADS = 2;
+/** Long enough to have gone on with the session on another device. */
+const LONG_PAUSE_MS = 30_000;
 
 /** One session in the player. It lives outside React, which stops on a locked Android phone. */
 export class Playback {
@@ -15,6 +17,7 @@ export class Playback {
   private video: VideoControls | null = null;
   private tracker: Tracker | undefined;
   private readonly position = new Position((sec) => this.observer.onPosition(sec));
+  private statusSince = Date.now();
   private speed = 0;
   private buffering = true;
   private wanted = true;
@@ -51,8 +54,7 @@ export class Playback {
   readonly sleepTimer = new SleepTimer({
     setVolume: (volume) => this.video?.setVolume(volume),
     onChange: (sleepAt) => this.update({ sleepAt }),
-    // If it ran out during a pause, this is someone who has just pressed play.
-    onDue: (deadline) => this.tracker?.wasRunningAt(deadline) && this.pause(),
+    onDue: () => this.pause(),
     reconcile: () => this.catchUp(),
   });
 
@@ -126,8 +128,21 @@ export class Playback {
     this.tracker = new Tracker(session, start, () => this.update({ completed: true }));
   }
 
+  private async followOtherDevice(): Promise<void> {
+    const start = await startElsewhere(this.state.session);
+    if (!start || !this.tracker) return;
+    this.track(this.state.session, start);
+    this.tracker.setSpeed(this.speed);
+    this.update({ completed: false });
+    this.seek(start.positionSec);
+  }
+
   private goOn(): void {
     this.wanted = true;
+    if (!isRunning(this.state)) {
+      this.sleepTimer.resumeAfter(this.statusSince);
+      if (Date.now() - this.statusSince >= LONG_PAUSE_MS) void this.followOtherDevice();
+    }
     if (this.tracker?.isOver) {
       this.tracker.save();
       this.track(this.state.session, { positionSec: this.position.sec, played: [] });
@@ -197,6 +212,7 @@ export class Playback {
   }
 
   private update(change: Partial<PlaybackState>): void {
+    if (change.status) this.statusSince = Date.now();
     if (!this.closed) this.observer.onState((this.state = { ...this.state, ...change }));
   }
 }

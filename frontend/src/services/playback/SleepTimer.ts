@@ -11,7 +11,7 @@ const ALARM_LATE_MS = 5000;
 interface Player {
   setVolume: (volume: number) => void;
   onChange: (deadline: number | null) => void;
-  onDue: (deadline: number) => void;
+  onDue: () => void;
   /** Asks the player for a report, which leads to `check`. */
   reconcile: () => Promise<void>;
 }
@@ -47,6 +47,11 @@ export class SleepTimer {
       .catch(reportCrash);
   }
 
+  /** If it ran out during a pause, it must not stop whoever now presses play. */
+  resumeAfter(pausedAt: number): void {
+    if (this.deadline && this.deadline >= pausedAt && this.deadline <= Date.now()) this.set(null);
+  }
+
   check(): void {
     if (!this.deadline) return;
     const left = (this.deadline - Date.now()) / FADE_MS;
@@ -54,7 +59,7 @@ export class SleepTimer {
     if (left >= 1) return;
     // Along a curve, because the ear hears a straight fade as a sudden drop at its end.
     if (left > 0) return this.player.setVolume(left ** 2);
-    this.player.onDue(this.deadline);
+    this.player.onDue();
     this.set(null);
   }
 }

@@ -30,7 +30,6 @@ export class Tracker {
   private head: Playhead;
   private completion: QueuedCompletion | undefined;
   private movingSince = Date.now();
-  private startedAt = Date.now();
   private overAt = Infinity;
   private savedAt = Date.now();
   private sentAt = Date.now();
@@ -58,12 +57,9 @@ export class Tracker {
     return Boolean(this.completion) && Date.now() >= this.overAt;
   }
 
-  wasRunningAt(time: number): boolean {
-    return this.startedAt <= time;
-  }
-
   setSpeed(speed: number): void {
-    if (speed > 0 && this.head.speed === 0) this.startedAt = this.movingSince = Date.now();
+    // Nothing is saved for a moment, in which newer progress from another device can arrive.
+    if (speed > 0 && this.head.speed === 0) this.savedAt = this.movingSince = Date.now();
     this.overAt = speed > 0 ? Infinity : Math.min(this.overAt, Date.now() + SITTING_OVER_MS);
     this.head = withSpeed(this.head, speed, Date.now());
   }

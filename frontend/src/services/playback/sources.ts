@@ -10,8 +10,7 @@ import { store } from '../../store';
 import { api } from '../api';
 import { downloadOf, removeStored, storedCaptions, withStoredPictures } from '../downloads/stored';
 import { queryClient } from '../queryClient';
-
-type Start = Pick<Playthrough, 'positionSec' | 'played'>;
+import type { Start } from './Tracker';
 
 /** A poor connection must not hold up a class that is already on the device. */
 const POSITION_WAIT_MS = 1500;
@@ -66,14 +65,25 @@ export function warmUp(session: Session): void {
   void Promise.allSettled([streamOf(session), serverPlaythrough(session.id)]);
 }
 
-/** The newest playthrough, from this device or another, even when that is a rewind. */
-export async function startOf({ id, durationSec }: Session): Promise<Start> {
-  const theirs = await serverPlaythrough(id);
-  const ours = store.getState().player.playthroughs[id];
-  const newest = theirs && theirs.updatedAt > (ours?.updatedAt ?? '') ? theirs : ours;
+const ownPlaythrough = ({ id }: Session): Playthrough | undefined =>
+  store.getState().player.playthroughs[id];
+
+function startFrom(left: Start | undefined, { durationSec }: Session): Start {
   const canGoOn =
-    newest && newest.positionSec < durationSec - 1 && !isComplete(newest.played, durationSec);
-  return canGoOn ? newest : { positionSec: 0, played: [] };
+    left && left.positionSec < durationSec - 1 && !isComplete(left.played, durationSec);
+  return canGoOn ? left : { positionSec: 0, played: [] };
+}
+
+/** Where another device has left the session, if it played it later than this one. */
+export async function startElsewhere(session: Session): Promise<Start | undefined> {
+  const theirs = await serverPlaythrough(session.id);
+  const isNewer = theirs && theirs.updatedAt > (ownPlaythrough(session)?.updatedAt ?? '');
+  return isNewer ? startFrom(theirs, session) : undefined;
+}
+
+/** The newest playthrough, from this device or another, even when that is a rewind. */
+export async function startOf(session: Session): Promise<Start> {
+  return (await startElsewhere(session)) ?? startFrom(ownPlaythrough(session), session);
 }
 
 export function useCaptions(session: Session): Cue[] | undefined {

@@ -80,6 +80,23 @@ test('a class begun on another device completes on this one', async () => {
   await sees('Nicely done');
 });
 
+test('a paused player goes on from where another device has since got to', async () => {
+  const player = await openSession(session);
+  await run(player, 120);
+  await press('Pause');
+  await act(sendPractice);
+  await api.call(practiceApi.savePosition, {
+    params: { id: session.id },
+    body: { positionSec: 420, played: [{ from: 0, to: 420 }], updatedAt: at('11:10') },
+  });
+  await run(player, 900);
+
+  await press('Play');
+  await waitFor(() => expect(player).toMatchObject({ playing: true, positionSec: 420 }));
+  await run(player, 180);
+  await sees('Nicely done');
+});
+
 test('a link that stops working is replaced, and the class goes on where it was', async () => {
   const player = await openSession(session);
   await run(player, 200, true);
