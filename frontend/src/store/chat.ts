@@ -6,7 +6,7 @@ export type Content = { kind: 'text'; body: string } | { kind: 'voice'; duration
 export type Unsent = Content & {
   conversationId: string;
   clientId: string;
-  /** Why the server will not take it. It then waits for its author to resend or delete it. */
+  /** Why it is held back. It then waits for its author to resend or delete it. */
   refusal?: string;
 };
 
@@ -31,7 +31,11 @@ export const chatSlice = createSlice({
     drafted(state, { payload }: PayloadAction<{ conversationId: string; text: string }>) {
       state.drafts[payload.conversationId] = payload.text || undefined;
     },
+    /** A member has one draft, which follows them to a new therapist's thread. */
+    draftMovedTo(state, { payload }: PayloadAction<string>) {
+      state.drafts = { [payload]: Object.values(state.drafts).find(Boolean) };
+    },
   },
 });
 
-export const { queued, refused, dequeued, drafted } = chatSlice.actions;
+export const { queued, refused, dequeued, drafted, draftMovedTo } = chatSlice.actions;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'react-native-permissions';
 import { store } from '../../store';
 import { renderPart, setAppState } from '../../test/phone';
+import { sampleMember } from '../../test/sampleMember';
 import { Composer } from './Composer';
 
 const { sound } = require('react-native-nitro-sound');
@@ -25,7 +26,7 @@ async function hold(ms: number, liftAt?: number) {
 beforeEach(async () => {
   sound.recordings = 0;
   permissionPrompts.answered('microphone', 'granted');
-  await renderPart(<Composer conversationId="thread" />);
+  await renderPart(<Composer conversationId="thread" />, sampleMember());
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
@@ -73,6 +74,14 @@ test('leaving the app stops the recording and keeps it', async () => {
   await setAppState('active');
   await fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await waitFor(() => expect(outbox()).toMatchObject([{ durationSec: 5 }]));
+});
+
+test('leaving the chat keeps the recording, and holds it back', async () => {
+  await hold(100);
+  await pass(4900);
+  await screen.unmount();
+  const refusal = 'You left the chat before sending this.';
+  await waitFor(() => expect(outbox()).toMatchObject([{ durationSec: 5, refusal }]));
 });
 
 test('an overlong message is kept in the field, with the reason', async () => {

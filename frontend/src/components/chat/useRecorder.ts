@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { MAX_VOICE_SEC, MIN_VOICE_SEC } from '@respite/core/chat/message';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { haptics } from '../../device/haptics';
@@ -8,6 +9,7 @@ import { voice } from '../../device/voice';
 import type { Recording } from '../../device/voice.types';
 import { claimAudio } from '../../services/audioOwner';
 import { enqueue } from '../../services/chat/outbox';
+import { store } from '../../store';
 
 type Problem = 'denied' | 'unavailable' | 'pressAgain' | 'tooShort';
 
@@ -62,7 +64,7 @@ export function useRecorder(conversationId: string): Recorder {
     setStatus('stopped');
   }
 
-  async function finish(outcome: 'send' | 'discard') {
+  async function finish(outcome: 'send' | 'keep' | 'discard') {
     const take = current.current;
     if (!take) return;
     current.current = undefined;
@@ -70,8 +72,9 @@ export function useRecorder(conversationId: string): Recorder {
     const { clientId } = take;
     const durationSec = await (lastStop.current = stopTake(take));
     if (durationSec === undefined) return;
-    if (outcome === 'send' && durationSec >= MIN_VOICE_SEC) {
-      return enqueue({ conversationId, clientId, kind: 'voice', durationSec });
+    if (outcome !== 'discard' && durationSec >= MIN_VOICE_SEC) {
+      const refusal = outcome === 'keep' ? t('chat:voice.left') : undefined;
+      return enqueue({ conversationId, clientId, kind: 'voice', durationSec, refusal });
     }
     if (outcome === 'send') setProblem('tooShort');
     await voice.remove(clientId);
@@ -122,7 +125,10 @@ export function useRecorder(conversationId: string): Recorder {
     };
   }, [status, startedAt]);
 
-  const onLeave = useEffectEvent(() => void finish('discard'));
+  // The clip waits in the thread, to be sent or deleted, unless its author has signed out.
+  const onLeave = useEffectEvent(
+    () => void finish(store.getState().account.user ? 'keep' : 'discard'),
+  );
   useEffect(() => () => onLeave(), []);
 
   return { status, elapsedSec, problem, start, finish };

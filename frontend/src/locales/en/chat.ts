@@ -49,6 +49,7 @@ export const chat = {
     recording: 'Recording',
     stopped: 'Ready to send',
     discard: 'Discard the recording',
+    left: 'You left the chat before sending this.',
     denied:
       "Respite isn't allowed to use your microphone, so it can't record a voice message. You can still write.",
     unavailable: "Your microphone isn't available just now. You can still write.",

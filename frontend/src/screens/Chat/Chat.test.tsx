@@ -2,9 +2,12 @@ import { chatApi } from '@respite/core/chat/chat-api';
 import { chatEvents, type Message } from '@respite/core/chat/message';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { store } from '../../store';
+import { drafted } from '../../store/chat';
 import { otherDevice } from '../../test/otherDevice';
-import { launchApp } from '../../test/phone';
-import { newCare, signInAs } from '../../test/server';
+import { launchApp, openLink } from '../../test/phone';
+import { setOnline } from '../../test/player';
+import { clientOf, newCare, signInAs } from '../../test/server';
 import { fill, press, sees } from '../../test/user';
 
 const { sound } =
@@ -57,4 +60,22 @@ test('a member writes and speaks, plays the stored clip, and is told of the repl
     unread: 2,
     waitingSince: null,
   });
+});
+
+test('a draft for a therapist who has left is there in the new thread', async () => {
+  await signInAs((await newCare()).member);
+  store.dispatch(drafted({ conversationId: 'ended', text: 'Half a thought' }));
+  await launchApp('respite://chat');
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('offline, a therapist can reply in a thread that they had not opened', async () => {
+  const { member, therapist } = await newCare();
+  const [thread] = (await clientOf(member).call(chatApi.conversations)).items;
+  await signInAs(therapist);
+  await launchApp();
+  await screen.findAllByText('No messages yet');
+  await setOnline(false);
+  await openLink(`respite://conversations/${thread!.id}`);
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });

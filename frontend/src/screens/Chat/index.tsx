@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CareGate } from '../../components/care/CareGate';
 import { Composer } from '../../components/chat/Composer';
@@ -12,6 +12,8 @@ import { Column } from '../../components/Stack';
 import { navigate } from '../../navigation/navigate';
 import { useUser } from '../../services/account';
 import { useConversations } from '../../services/chat/queries';
+import { store } from '../../store';
+import { draftMovedTo } from '../../store/chat';
 import { space } from '../../theme';
 import { EarlierThreads } from './EarlierThreads';
 import { useReplyHoursLine } from './useReplyHoursLine';
@@ -23,7 +25,11 @@ export default function Chat(): ReactNode {
   const query = useConversations();
   const threads = (!careSealed && query.data) || [];
   const thread = threads.find(({ therapistId }) => therapistId);
-  const here = usePresence(thread?.id);
+  const threadId = thread?.id;
+  useEffect(() => {
+    if (threadId) store.dispatch(draftMovedTo(threadId));
+  }, [threadId]);
+  const here = usePresence(threadId);
   const replyHours = useReplyHoursLine(thread?.replyWindows);
   const book = { label: t('noTherapist.action'), onPress: () => navigate('Psychologists') };
   return (

@@ -4,6 +4,7 @@ import { chatApi, type Conversation, type ReplyHours } from '@respite/core/chat/
 import type { Message } from '@respite/core/chat/message';
 import { timelineOf } from '@respite/core/chat/timeline';
 import {
+  type InfiniteData,
   skipToken,
   useInfiniteQuery,
   useQuery,
@@ -24,6 +25,7 @@ export const chatKeys = {
   summaries: ['chat', 'summary'],
   replyHours: ['reply-hours'],
 };
+const LIST_KEY = [...chatKeys.summaries, 'list'];
 const arrivedKey = (conversationId: string) => ['chat-arrived', conversationId];
 
 const current = { staleTime: 0, refetchInterval: CATCH_UP_EVERY_MS };
@@ -35,7 +37,7 @@ const paged = {
 /** A member's first call assigns their therapist. */
 export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   return useInfiniteQuery({
-    queryKey: [...chatKeys.summaries, 'list'],
+    queryKey: LIST_KEY,
     queryFn: ({ pageParam }) => api.call(chatApi.conversations, { query: { cursor: pageParam } }),
     // A thread that moves down the inbox between two pages comes twice.
     select: ({ pages }) => [
@@ -51,6 +53,12 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
   return useQuery({
     queryKey: [...chatKeys.summaries, id],
     queryFn: () => api.call(chatApi.conversation, { params: { id } }),
+    // The saved list opens it at once, and offline.
+    initialData: () =>
+      queryClient
+        .getQueryData<InfiniteData<{ items: Conversation[] }>>(LIST_KEY)
+        ?.pages.flatMap(({ items }) => items)
+        .find((thread) => thread.id === id),
     ...current,
   });
 }
