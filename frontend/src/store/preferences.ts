@@ -5,9 +5,11 @@ interface Preferences {
   theme: 'system' | 'light' | 'dark';
   /** Null follows the device. */
   emergencyCountry: string | null;
+  /** Android cannot tell a refusal from a question that was never asked. */
+  askedToNotify: boolean;
 }
 
-const initialState: Preferences = { theme: 'system', emergencyCountry: null };
+const initialState: Preferences = { theme: 'system', emergencyCountry: null, askedToNotify: false };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { formatTime, momentOfTime } from '../../device/locale';
 import { notifications } from '../../device/notifications';
 import { permissions } from '../../device/permissions';
+import { store } from '../../store';
+import { preferencesChanged } from '../../store/preferences';
 import { ChoiceRow } from '../ChoiceRow';
 import { MomentField } from '../MomentField';
 import { Column } from '../Stack';
@@ -18,6 +20,7 @@ const SUGGESTIONS = [
 
 /** Call it once a time is chosen, since the choice explains the prompt. A refusal blocks nothing. */
 export async function askToNotify(): Promise<void> {
+  store.dispatch(preferencesChanged({ askedToNotify: true }));
   if (notifications.available) await permissions.request('notifications');
 }
 

@@ -39,5 +39,7 @@ export const progress = {
     channel: 'Daily reminder',
     title: 'A moment for you',
     body: 'Today’s class is ready when you are.',
+    offer: 'Your daily reminder at {{time}} needs notifications on this phone.',
+    allow: 'Allow notifications',
   },
 } as const;

@@ -3,6 +3,7 @@ import { NextAppointmentCard } from '../../components/booking/NextAppointmentCar
 import { SuggestedClassCard } from '../../components/call/SuggestedClassCard';
 import { CatalogView } from '../../components/catalog/CatalogView';
 import { ActiveChallengeCard } from '../../components/challenge/ActiveChallengeCard';
+import { ReminderOffer } from '../../components/reminder/ReminderOffer';
 import { Screen } from '../../components/Screen';
 import { queryClient } from '../../services/queryClient';
 import { ContinueSection } from './ContinueSection';
@@ -18,6 +19,7 @@ export default function Home(): ReactNode {
       <NextAppointmentCard />
       <SuggestedClassCard />
       <CatalogView>{() => <TodayCard />}</CatalogView>
+      <ReminderOffer />
       <MoodRow />
       <ContinueSection />
       <YogaShelf />

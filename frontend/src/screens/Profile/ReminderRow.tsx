@@ -8,11 +8,10 @@ import {
 import { Button } from '../../components/Button';
 import { MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
+import { useMayNotify } from '../../components/reminder/useMayNotify';
 import { Sheet } from '../../components/Sheet';
 import { formatTime, momentOfTime } from '../../device/locale';
-import { notifications } from '../../device/notifications';
 import { permissions } from '../../device/permissions';
-import { useOnForeground } from '../../hooks/useOnForeground';
 import { useUpdateUser, useUser } from '../../services/account';
 
 export function ReminderRow(): ReactNode {
@@ -20,18 +19,12 @@ export function ReminderRow(): ReactNode {
   const { reminderTime } = useUser();
   const update = useUpdateUser();
   const [draft, setDraft] = useState<string>();
-  const [allowed, setAllowed] = useState(true);
+  const { allowed, check } = useMayNotify();
   const close = () => setDraft(undefined);
   const silenced = reminderTime !== null && !allowed;
 
-  async function checkPermission() {
-    if (notifications.available)
-      setAllowed((await permissions.check('notifications')) === 'granted');
-  }
-  useOnForeground(checkPermission);
-
   async function save(time: string | null) {
-    if (time) await askToNotify().then(checkPermission);
+    if (time) await askToNotify().then(check);
     update.mutate({ reminderTime: time }, { onSuccess: close });
   }
 
