@@ -16,7 +16,7 @@ test('acceptance check 9: Join is disabled 20 minutes before, and at 10 minutes 
   await expect(join).toBeDisabled();
 
   server.clock.set(addMinutes(start, -10));
-  await hers.reload();
+  await hers.clock.setSystemTime(addMinutes(Date.now(), 10));
   await join.click();
   await expect(hers.getByText('Your microphone is working')).toBeVisible();
   await press(hers, 'Join call');
