@@ -24,6 +24,7 @@ export async function profileOf(db: Db, userId: string): Promise<User> {
     ...user,
     companyName,
     hasRecoveryCode: user.careSealed || user.recoveryCodeHash !== null,
+    recoveryCodeNumber: user.careSealed ? 0 : user.recoveryCodeNumber,
   };
 }
 

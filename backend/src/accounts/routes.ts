@@ -43,9 +43,7 @@ export function accountRoutes(route: Route, services: Services): void {
   route(meApi.setPrivateEmail, ({ account, body }) =>
     offerPrivateEmail(services, account.id, body),
   );
-  route(meApi.createRecoveryCode, async ({ account }) => ({
-    code: await createRecoveryCode(services, account.id),
-  }));
+  route(meApi.createRecoveryCode, ({ account }) => createRecoveryCode(services, account.id));
   route(meApi.unsealCare, ({ account, body }) => unsealCare(services, account, body.code));
   route(meApi.restartCare, ({ account }) => restartCare(services, account.id));
   route(meApi.exportLink, ({ account }) => exportLink(services, account.signInId));

@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { User } from '@respite/core/accounts/user';
 import { ApiError } from '@respite/core/api/error';
 import type { Account } from '../infra/account';
+import { only } from '../infra/database/db';
 import type { Services } from '../infra/services';
 import { limitGuesses } from './guessing';
 import { changeUser, profileOf, userRowOf } from './profile';
@@ -9,10 +10,20 @@ import { digestOf, randomCode } from './secrets';
 import { endSignInsOf } from './sign-ins';
 import { users } from './tables';
 
-export async function createRecoveryCode({ db }: Services, memberId: string): Promise<string> {
+export async function createRecoveryCode(
+  { db }: Services,
+  memberId: string,
+): Promise<{ code: string; number: number }> {
   const groups = Array.from({ length: 4 }, () => randomCode(4));
-  await changeUser(db, memberId, { recoveryCodeHash: digestOf(groups.join('')) });
-  return groups.join('-');
+  const issued = await db
+    .update(users)
+    .set({
+      recoveryCodeHash: digestOf(groups.join('')),
+      recoveryCodeNumber: sql`${users.recoveryCodeNumber} + 1`,
+    })
+    .where(eq(users.id, memberId))
+    .returning({ number: users.recoveryCodeNumber });
+  return { code: groups.join('-'), ...only(issued) };
 }
 
 export async function unsealCare(
@@ -39,7 +50,12 @@ export function restartCare(services: Services, memberId: string): Promise<User>
   return services.db.transaction(async (tx) => {
     const [wasSealed] = await tx
       .update(users)
-      .set({ careSealed: false, recoveryCodeHash: null })
+      .set({
+        careSealed: false,
+        recoveryCodeHash: null,
+        recoveryCodeNumber: 0,
+        freshStarts: sql`${users.freshStarts} + 1`,
+      })
       .where(and(eq(users.id, memberId), eq(users.careSealed, true)))
       .returning({ id: users.id });
     if (wasSealed) {

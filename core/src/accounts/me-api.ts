@@ -59,7 +59,7 @@ export const meApi = {
     summary: 'Make the code that opens sealed care, replacing any earlier one',
     access: ['member'],
     care: true,
-    reply: z.object({ code: z.string() }),
+    reply: z.object({ code: z.string(), number: z.int() }),
   }),
   unsealCare: endpoint({
     method: 'POST',

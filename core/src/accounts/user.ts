@@ -49,7 +49,11 @@ export const user = z.object({
   /** Entered, with its verification link not yet opened. */
   pendingPrivateEmail: z.string().nullable(),
   hasRecoveryCode: z.boolean(),
+  /** Rises with each new recovery code, so that a device knows when the one it holds is void. */
+  recoveryCodeNumber: z.int(),
   /** After a reset through the work mailbox: chats, appointments and the export are closed. */
   careSealed: z.boolean(),
+  /** How often Support was started afresh, so that a device knows to erase its copy too. */
+  freshStarts: z.int(),
 });
 export type User = Wire<typeof user>;

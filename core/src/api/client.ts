@@ -115,8 +115,8 @@ export function createClient(options: ClientOptions): Client {
   }
 
   const withAccess: Client['withAccess'] = async (use) => {
-    const tokens = await currentTokens();
     try {
+      const tokens = await currentTokens();
       return await use(tokens.accessToken).catch(async (error: unknown) => {
         if (!isUnauthorised(error)) throw error;
         renewal ??= renew(tokens).finally(() => (renewal = undefined));

@@ -8,13 +8,13 @@ import { useSignOut } from '../components/account/useSignOut';
 import { keychain } from '../device/keychain';
 import { notifications } from '../device/notifications';
 import { store } from '../store';
-import { accessLost } from '../store/account';
+import { accessLost, recoveryCodeIssued } from '../store/account';
 import { drafted, queued } from '../store/chat';
 import { preferencesChanged } from '../store/preferences';
 import { launchApp, renderPart } from '../test/phone';
 import { sampleMember } from '../test/sampleMember';
 import { press, sees } from '../test/user';
-import { enterAccount } from './account';
+import { enterAccount, rememberUser } from './account';
 import { queryClient } from './queryClient';
 import { countUnsent } from './userData';
 
@@ -34,6 +34,11 @@ test.each([
   [
     'whoever reset the password finds no care, sent or unsent',
     { careSealed: true },
+    [0, undefined],
+  ],
+  [
+    'nor does someone who then started Support afresh elsewhere',
+    { freshStarts: 1 },
     [0, undefined],
   ],
 ])('after a sign-in expires, %s', async (_, changes, expected) => {
@@ -60,6 +65,16 @@ test('a sealed sign-in also removes drafts, voice clips and appointment reminder
   expect(left()).toEqual([1, 1, 1]);
   await signInAs(sampleMember({ careSealed: true }));
   expect(left()).toEqual([0, 0, 0]);
+});
+
+test('a recovery code is no longer offered for saving once another device has replaced it', async () => {
+  await signInAs(sampleMember());
+  store.dispatch(recoveryCodeIssued({ code: 'SECOND', number: 2 }));
+  const offered = [1, 2, 3].map((recoveryCodeNumber) => {
+    rememberUser(sampleMember({ recoveryCodeNumber }));
+    return store.getState().account.unsavedRecoveryCode;
+  });
+  expect(offered).toEqual(['SECOND', 'SECOND', null]);
 });
 
 function SignOut() {

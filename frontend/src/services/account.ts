@@ -7,7 +7,7 @@ import { reportCrash } from '../device/crashReports';
 import { keychain } from '../device/keychain';
 import { deviceZone } from '../device/locale';
 import { store, syncState, useAppSelector } from '../store';
-import { signedIn, userChanged } from '../store/account';
+import { forfeitsCare, signedIn, userChanged } from '../store/account';
 import { api } from './api';
 import { queryClient } from './queryClient';
 import { wipeCare, wipeUserData } from './userData';
@@ -64,8 +64,7 @@ export async function enterAccount({ user, ...tokens }: SignedIn): Promise<void>
   const { account } = store.getState();
   // Also after a sign-out, since another tab may have saved something as it closed.
   if (account.user?.id !== user.id) await forgetAccount();
-  // Whoever reset the password may not be the person whose care is still on this device.
-  if (user.careSealed) await wipeCare();
+  if (forfeitsCare(user, account.user)) await wipeCare();
   await keychain.save(tokens);
   // Stored before the tabs show, or a reload in between would lose the sign-in.
   await syncState(signedIn(user));

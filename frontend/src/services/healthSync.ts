@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { healthStore } from '../device/health';
 import type { HealthStore } from '../device/health.types';
 import { localToday } from '../hooks/useToday';
-import { useUser } from './account';
+import { useAppSelector } from '../store';
 import { api } from './api';
 import { fetchChallenges, refreshChallenges } from './challenges';
 import { queryClient } from './queryClient';
@@ -41,13 +41,19 @@ async function syncHealth(): Promise<SyncOutcome> {
   return (await Promise.all(uploads)).some((days) => days > 0) ? 'upToDate' : 'noData';
 }
 
+/** The member has connected this very phone, and has not switched off on any. */
+export function useWantsHealthSync(): boolean {
+  return useAppSelector(
+    ({ account }) => account.readsHealthHere && !!account.user?.healthConnected,
+  );
+}
+
 /** Syncs on mounting, on each return to the app, and at intervals while it is in the foreground. */
 export function useHealthSync(): UseQueryResult<SyncOutcome> {
-  const { healthConnected } = useUser();
   return useQuery({
     queryKey: QUERY_KEY,
     queryFn: syncHealth,
-    enabled: healthConnected && healthStore !== null,
+    enabled: useWantsHealthSync(),
     refetchOnWindowFocus: 'always',
     refetchInterval: SYNC_EVERY_MS,
   });

@@ -9,6 +9,9 @@ interface Account {
   user: User | null;
   onboardingStep: number;
   unsavedRecoveryCode: string | null;
+  unsavedCodeNumber: number;
+  /** The system's permission is not enough: it outlasts a sign-out, and may be somebody else's. */
+  readsHealthHere: boolean;
 }
 
 const initialState: Account = {
@@ -16,7 +19,19 @@ const initialState: Account = {
   user: null,
   onboardingStep: 0,
   unsavedRecoveryCode: null,
+  unsavedCodeNumber: 0,
+  readsHealthHere: false,
 };
+
+/** Whoever reset the password may not be the person whose care is still on this device. */
+export const forfeitsCare = (arriving: User, known?: User | null): boolean =>
+  arriving.careSealed || arriving.freshStarts > (known?.freshStarts ?? 0);
+
+function learn(state: Account, user: User): void {
+  const isVoid = user.privateEmail || user.recoveryCodeNumber > state.unsavedCodeNumber;
+  if (isVoid || forfeitsCare(user, state.user)) state.unsavedRecoveryCode = null;
+  state.user = user;
+}
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -24,14 +39,11 @@ export const accountSlice = createSlice({
   reducers: {
     signedIn(state, { payload }: PayloadAction<User>) {
       state.standing = 'signedIn';
-      state.user = payload;
-      if (payload.careSealed) state.unsavedRecoveryCode = null;
+      learn(state, payload);
     },
     userChanged(state, { payload }: PayloadAction<User>) {
       // A late answer must not bring back someone who has signed out.
-      if (state.user?.id !== payload.id) return;
-      state.user = payload;
-      if (payload.privateEmail) state.unsavedRecoveryCode = null;
+      if (state.user?.id === payload.id) learn(state, payload);
     },
     accessLost(state, { payload }: PayloadAction<Loss>) {
       if (state.standing === 'signedIn' || state.standing === 'suspended') state.standing = payload;
@@ -42,13 +54,17 @@ export const accountSlice = createSlice({
     onboardingMoved(state, { payload }: PayloadAction<number>) {
       state.onboardingStep = payload;
     },
-    recoveryCodeIssued(state, { payload }: PayloadAction<string>) {
+    recoveryCodeIssued(state, { payload }: PayloadAction<{ code: string; number: number }>) {
       if (!state.user) return;
       state.user.hasRecoveryCode = true;
-      state.unsavedRecoveryCode = payload;
+      state.unsavedRecoveryCode = payload.code;
+      state.unsavedCodeNumber = payload.number;
     },
     recoveryCodeSaved(state) {
       state.unsavedRecoveryCode = null;
+    },
+    healthChosenHere(state, { payload }: PayloadAction<boolean>) {
+      state.readsHealthHere = payload;
     },
   },
 });
@@ -61,6 +77,7 @@ export const {
   onboardingMoved,
   recoveryCodeIssued,
   recoveryCodeSaved,
+  healthChosenHere,
 } = accountSlice.actions;
 
 /** Returns every slice but the device's preferences to its initial state. */

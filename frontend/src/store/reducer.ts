@@ -1,6 +1,6 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { accountSlice, signedIn, userDataWiped } from './account';
+import { accountSlice, forfeitsCare, signedIn, userDataWiped } from './account';
 import { callSlice } from './call';
 import { catalogSlice } from './catalog';
 import { chatSlice } from './chat';
@@ -23,8 +23,7 @@ export const stateAdopted = createAction<RootState>('stateAdopted');
 
 export function reducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (stateAdopted.match(action)) return replaceEqualDeep(state, action.payload);
-  // Whoever reset the password may not be the person who wrote what is unsent.
-  if (signedIn.match(action) && action.payload.careSealed)
+  if (signedIn.match(action) && forfeitsCare(action.payload, state?.account.user))
     return slices({ ...state, chat: undefined, call: undefined }, action);
   return slices(userDataWiped.match(action) ? { preferences: state?.preferences } : state, action);
 }

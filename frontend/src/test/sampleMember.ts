@@ -18,6 +18,8 @@ export const sampleMember = (changes: Partial<User> = {}): User => ({
   privateEmail: null,
   pendingPrivateEmail: null,
   hasRecoveryCode: false,
+  recoveryCodeNumber: 0,
   careSealed: false,
+  freshStarts: 0,
   ...changes,
 });

@@ -113,6 +113,14 @@ export const joining = {
     forgot: 'Forgot password?',
     leave: 'Remove my data from this device',
   },
+  takeOver: {
+    question: 'Someone else was using this device',
+    unsent_one:
+      'They have 1 item that has not been sent. It will be lost unless they sign in first.',
+    unsent_other:
+      'They have {{count}} items that have not been sent. These will be lost unless they sign in first.',
+    action: 'Go on anyway',
+  },
   forgot: {
     title: 'Forgot your password?',
     message: 'Enter your work e-mail, and we will send a link for choosing a new one.',

@@ -3,6 +3,7 @@ import type { Metric } from '@respite/core/challenges/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays, endOfDay, lightFormat } from 'date-fns';
 import { Platform } from 'react-native';
+import { updateUser } from '../../services/account';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 import { healthData } from '../../test/healthData';
@@ -23,7 +24,7 @@ async function reopen() {
 }
 
 /** A member alone in team Design joins a challenge that began three days ago. */
-async function joinAndConnect(metric: Metric) {
+async function join(metric: Metric) {
   const { member, admin } = await newTeamMember('Design');
   const { id } = await admin.call(challengeApi.create, {
     body: { title: 'Winter walk', metric, startDate: day(-3), endDate: day(10), goal: 200_000 },
@@ -34,8 +35,13 @@ async function joinAndConnect(metric: Metric) {
   await press('Join');
   await screen.findByText(/teammates may be able to work out your steps/);
   await press('Join the challenge');
-  await press(`Connect ${STORE}`);
   return () => api.call(challengeApi.get, { params: { id } });
+}
+
+async function joinAndConnect(metric: Metric) {
+  const stored = await join(metric);
+  await press(`Connect ${STORE}`);
+  return stored;
 }
 
 // The phone and the server each read the real clock, so no test begins just before midnight.
@@ -123,4 +129,14 @@ test('switching the connection off in Profile stops the sync', async () => {
   healthData.record('steps', day(0), 9000);
   await reopen();
   expect((await stored()).myTotal).toBe(1000);
+});
+
+test('a borrowed phone’s steps are not sent for a member who connected their own', async () => {
+  healthData.access = 'allowed';
+  healthData.record('steps', day(0), 1000);
+  const stored = await join('steps');
+  await act(() => updateUser({ healthConnected: true }));
+  await screen.findByRole('button', { name: `Connect ${STORE}` });
+  await reopen();
+  expect((await stored()).myTotal).toBe(0);
 });

@@ -12,6 +12,7 @@ import { ApiError, UnreachableError } from '@respite/core/api/error';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { mayTakeOver } from '../../components/account/mayTakeOver';
 import type { Steps } from '../../components/account/StepDots';
 import { haptics } from '../../device/haptics';
 import { deviceZone } from '../../device/locale';
@@ -99,6 +100,7 @@ export function useJoining(): Joining {
   async function register(answers: Answers) {
     const consentVersion = isMember ? CONSENT_VERSION : undefined;
     const { email, password } = answers;
+    if (!(await mayTakeOver(email))) return;
     const account = await api
       .call(authApi.register, { body: { ...answers, timezone: deviceZone(), consentVersion } })
       .catch((error: unknown) => {

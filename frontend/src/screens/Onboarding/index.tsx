@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { Point } from '../../components/Point';
 import { toast } from '../../components/toast';
 import { healthStore } from '../../device/health';
+import { connectHealth } from '../../hooks/useHealthConnection';
 import { useUser } from '../../services/account';
 import { useOnboarding } from './useOnboarding';
 
@@ -31,7 +32,7 @@ export default function Onboarding(): ReactNode {
     async health() {
       if (!healthStore) return {};
       const healthConnected =
-        (await healthStore.connect().catch(() => 'unavailable')) === 'granted';
+        (await connectHealth(healthStore).catch(() => 'unavailable')) === 'granted';
       if (!healthConnected) toast.info(t('health.notConnected'));
       return { healthConnected };
     },

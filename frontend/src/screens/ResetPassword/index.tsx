@@ -16,6 +16,7 @@ import { goBack, replace, useParams } from '../../navigation/navigate';
 import { refreshUser } from '../../services/account';
 import { api } from '../../services/api';
 import { store } from '../../store';
+import { signInOffered } from '../../store/account';
 
 const schema = authApi.confirmReset.body.pick({ password: true });
 
@@ -32,7 +33,9 @@ export default function ResetPassword(): ReactNode {
       throw error;
     }
     toast.success(t('reset.done'));
-    if (store.getState().account.standing !== 'signedIn') return replace('SignIn');
+    const { standing } = store.getState().account;
+    if (standing === 'suspended' || standing === 'removed') return store.dispatch(signInOffered());
+    if (standing !== 'signedIn') return replace('SignIn');
     // If the link was for the account that is signed in here, this finds that sign-in ended.
     goBack();
     await refreshUser();

@@ -4,6 +4,7 @@ import { getTimeZone } from 'react-native-localize';
 import { keychain } from '../../device/keychain';
 import { api } from '../../services/api';
 import { store } from '../../store';
+import { queued } from '../../store/chat';
 import { launchApp, setAppState } from '../../test/phone';
 import { newMember, PASSWORD, signInAs } from '../../test/server';
 import { fill, press, sees } from '../../test/user';
@@ -54,4 +55,23 @@ test('the account’s zone follows the phone, and an ended sign-in returns to Si
   await press('Sign out');
   await sees('I have an invitation');
   await waitFor(() => expect(store.getState().account.user).toBeNull());
+});
+
+test('lost tokens lead to Sign in, where the next person is warned of what is unsent', async () => {
+  const [first, next] = [await newMember(), await newMember()];
+  await signInAs(first);
+  store.dispatch(queued({ kind: 'text', body: 'Hello', conversationId: 'c', clientId: 'm' }));
+  await keychain.clear();
+  await launchApp();
+  await fill('Work e-mail', next.user.email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+  await sees(/^They have 1 item that has not been sent/);
+  await press('Cancel');
+  expect(store.getState().chat.outbox).toHaveLength(1);
+
+  await press('Sign in');
+  await press('Go on anyway');
+  await sees('Explore');
+  expect(store.getState().chat.outbox).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { asAccountEmail, asPassword } from '../../components/account/fields';
 import { ForgotPassword } from '../../components/account/ForgotPassword';
+import { mayTakeOver } from '../../components/account/mayTakeOver';
 import { StepCard } from '../../components/account/StepCard';
 import { SubmitButton } from '../../components/account/SubmitButton';
 import { useSignOut } from '../../components/account/useSignOut';
@@ -28,9 +29,9 @@ export default function SignIn(): ReactNode {
     resolver: zodResolver(authApi.login.body),
     defaultValues: { email: returning?.email ?? '', password: '' },
   });
-  const submission = useSubmit(form, async (body) =>
-    enterAccount(await api.call(authApi.login, { body })),
-  );
+  const submission = useSubmit(form, async (body) => {
+    if (await mayTakeOver(body.email)) await enterAccount(await api.call(authApi.login, { body }));
+  });
 
   if (forgot)
     return (
