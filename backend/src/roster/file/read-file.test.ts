@@ -186,6 +186,7 @@ describe('refusals name their cause', () => {
 
   test.each<[string, () => string | Buffer | Promise<Buffer>, number, RegExp]>([
     ['nothing', () => '\n\n', 400, /empty/],
+    ['only a header', () => csv([HEADER, ['Total', '0']]), 400, /nobody below/],
     ['Windows-1252', () => Buffer.from(csv(TABLE), 'latin1'), 400, /not UTF-8/],
     ['UTF-16 with no mark', () => Buffer.from('a@firm.test', 'utf16le'), 400, /not a CSV/],
     ['no addresses', () => 'Name,Team\nAna,Red', 400, /No column/],

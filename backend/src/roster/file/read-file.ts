@@ -86,6 +86,7 @@ export async function readRosterFile(file: Buffer, choice: ColumnChoice): Promis
   const body = rows.filter(
     (row) => row.number > (header?.number ?? 0) && !isFurniture(row, header),
   );
+  if (body.length === 0) throw unreadable('This file has headings, but nobody below them.');
   if (body.length > MAX_ROSTER_ROWS) throw tooManyRows();
 
   const columns = columnsOf(header, body);
