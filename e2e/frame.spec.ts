@@ -23,6 +23,7 @@ test('the code of the first screen arrives compressed, within 500 KB, and is cac
       .map(({ name, encodedBodySize }) => ({ name, bytes: encodedBodySize })),
   );
   const total = code.reduce((sum, { bytes }) => sum + bytes, 0);
+  console.log(`The first screen's code is ${Math.round(total / 1000)} KB.`);
   expect(total).toBeGreaterThan(100_000);
   expect(total).toBeLessThanOrEqual(MAX_FIRST_SCREEN_BYTES);
 
