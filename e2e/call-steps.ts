@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { button } from './controls';
 import { watchMedia } from './media';
 
@@ -15,4 +15,15 @@ export async function openCall(
   await watchMedia(page, transport);
   await page.goto(`/call/${appointmentId}`);
   return page;
+}
+
+/** Has the page learn that the server's clock was moved, as a return to the app does. */
+export function compareClocks(page: Page): Promise<void> {
+  // A comparison that is already under way may be from before, and keeps another from starting.
+  return expect(() =>
+    Promise.all([
+      page.waitForRequest('**/api/clock', { timeout: 2000 }),
+      page.evaluate(() => dispatchEvent(new Event('visibilitychange'))),
+    ]),
+  ).toPass();
 }

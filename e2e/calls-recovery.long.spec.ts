@@ -1,7 +1,7 @@
 import { appointmentApi } from '@respite/core/booking/appointment-api';
 import { addMinutes } from 'date-fns';
 import { arrangeCall } from '../backend/src/calls/test/appointment';
-import { BOTH_DEVICES, openCall, press } from './call-steps';
+import { BOTH_DEVICES, compareClocks, openCall, press } from './call-steps';
 import { expect, test } from './devices';
 import { devicesInUse, expectSoundAndPicture, watchMedia } from './media';
 
@@ -52,9 +52,8 @@ test('a call that both join at once survives a restart, a reload, a kill and a s
     expect(await member.call(appointmentApi.get, { params })).toMatchObject({
       status: 'completed',
     });
-    // Returning to the app compares clocks with the server.
-    await newer.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect(newer.getByText('Time is up')).toBeVisible({ timeout: 40_000 });
+    await compareClocks(newer);
+    await expect(newer.getByText('Time is up')).toBeVisible();
     await expectSoundAndPicture(newer, his);
   });
 });

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns';
 import { arrangeCall } from '../backend/src/calls/test/appointment';
-import { BOTH_DEVICES, openCall, press } from './call-steps';
+import { BOTH_DEVICES, compareClocks, openCall, press } from './call-steps';
 import { expect, test } from './devices';
 import { devicesInUse, expectRising, expectSoundAndPicture, watchMedia } from './media';
 
@@ -16,7 +16,7 @@ test('acceptance check 9: Join is disabled 20 minutes before, and at 10 minutes 
   await expect(join).toBeDisabled();
 
   server.clock.set(addMinutes(start, -10));
-  await hers.clock.setSystemTime(addMinutes(Date.now(), 10));
+  await compareClocks(hers);
   await join.click();
   await expect(hers.getByText('Your microphone is working')).toBeVisible();
   await press(hers, 'Join call');

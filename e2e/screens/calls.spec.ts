@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns';
 import { arrangeCall } from '../../backend/src/calls/test/appointment';
 import { addSession } from '../../backend/src/catalog/test/catalog';
-import { BOTH_DEVICES, openCall, press } from '../call-steps';
+import { BOTH_DEVICES, compareClocks, openCall, press } from '../call-steps';
 import { expect, test } from '../devices';
 import { expectSoundAndPicture } from '../media';
 import { LONG_NAME, look } from './look';
@@ -36,11 +36,8 @@ test('a call, and the class that is suggested after it', async ({ server, device
   await look(his, 'call');
 
   server.clock.set(addMinutes(start, 45));
-  // Returning to the app compares clocks with the server.
-  await hers.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
-  );
-  await expect(hers.getByText(/About five minutes left/)).toBeVisible({ timeout: 40_000 });
+  await compareClocks(hers);
+  await expect(hers.getByText(/About five minutes left/)).toBeVisible();
   await expect(hers.getByText(/connection is weak/)).toBeVisible();
   await look(hers, 'call-notices');
   await press(hers, 'Switch to audio only');
