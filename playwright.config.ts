@@ -1,6 +1,27 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
+const DISABLED_FEATURES = [
+  // Each context would draw an address bar's popups, which doubles the time of a short test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium takes only the last such list, so this repeats what Playwright's own turns off.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
@@ -22,6 +43,7 @@ export default defineConfig({
         '--use-fake-device-for-media-stream',
         '--allow-loopback-in-peer-connection',
         '--autoplay-policy=no-user-gesture-required',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
     },
   },
