@@ -61,7 +61,7 @@ export const users = pgTable(
     index('users_by_company').on(table.companyId, table.role, table.deletedAt),
     index('users_by_email').on(table.email),
     index('users_by_team').on(table.teamId),
-    index('users_staff').on(table.role).where(isNull(table.companyId)),
+    index('users_staff').on(table.role, table.id).where(isNull(table.companyId)),
     index('users_staff_by_email').on(table.email).where(isNull(table.companyId)),
     index('users_closed')
       .on(table.email)
