@@ -118,3 +118,15 @@ test.describe('while the mail server is down', () => {
     await look(page, 'roster-sending');
   });
 });
+
+test('a page that was still waiting when the network returned asks again', async ({
+  page,
+  server,
+}) => {
+  const summary = '**/api/roster/summary';
+  await page.route(summary, () => undefined, { times: 1 });
+  const admin = await server.addAccount('admin');
+  await Promise.all([page.waitForRequest(summary), signInToConsole(page, server, admin)]);
+  await page.evaluate(() => ['offline', 'online'].map((name) => dispatchEvent(new Event(name))));
+  await expect(page.getByText('Invite your people')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { createClient } from '@respite/core/api/client';
 import { UnreachableError } from '@respite/core/api/error';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { onSessionChange, storedTokens, storeTokens } from './session';
 
 export const api = createClient({
@@ -16,11 +16,15 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      refetchOnReconnect: true,
       retry: (failures, error) => error instanceof UnreachableError && failures < 1,
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+// Unlike `refetchOnReconnect`, this does not settle for an attempt that began while offline.
+onlineManager.subscribe((online) => {
+  if (online) void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
 });
 
 onSessionChange(() => {
